@@ -1,0 +1,73 @@
+import type { TimeEntry } from '../schemas/time-entry';
+import type { Interval } from '../time/berlin-time';
+import { subtractIntervals, sumIntervals } from '../time/intervals';
+import {
+  calculateWorkingTime,
+  getMinuteSpan,
+  hasInvalidTimes,
+  isOverMaxDuration,
+  listWorkedIntervals,
+} from './net-time';
+
+/** A finished live entry with impossible times counts only through an approved correction. */
+export function needsCorrection(entry: TimeEntry): boolean {
+  return (
+    entry.status === 'done' &&
+    (hasInvalidTimes(entry) || isOverMaxDuration(entry, entry.clockIn))
+  );
+}
+
+export function isCounted(entry: TimeEntry): boolean {
+  return (
+    entry.status === 'approved' ||
+    (entry.status === 'done' && !needsCorrection(entry))
+  );
+}
+
+export interface CountedEntry {
+  entry: TimeEntry;
+  /** The entry's net minutes, less those that an earlier entry already covers. */
+  countedMinutes: number;
+  /** The worked intervals that no earlier entry covers, in epoch minutes. */
+  intervals: Interval[];
+}
+
+/** Lists the counted entries of one user by start. Minutes that entries share count once. */
+export function listCountedEntries(
+  entries: readonly TimeEntry[],
+): CountedEntry[] {
+  const sortedEntries = entries
+    .filter(isCounted)
+    .sort(
+      (left, right) =>
+        getMinuteSpan(left).start - getMinuteSpan(right).start ||
+        (left.id < right.id ? -1 : 1),
+    );
+  const countedEntries: CountedEntry[] = [];
+  let coveredIntervals: Interval[] = [];
+  for (const entry of sortedEntries) {
+    const { start } = getMinuteSpan(entry);
+    coveredIntervals = coveredIntervals.filter(({ end }) => end > start);
+    const workedIntervals = listWorkedIntervals(entry);
+    const intervals = subtractIntervals(workedIntervals, coveredIntervals);
+    const sharedMinutes =
+      sumIntervals(workedIntervals) - sumIntervals(intervals);
+    const countedMinutes = Math.max(
+      0,
+      calculateWorkingTime(entry).netMinutes - sharedMinutes,
+    );
+    countedEntries.push({ entry, countedMinutes, intervals });
+    coveredIntervals.push(...intervals);
+  }
+  return countedEntries;
+}
+
+/** Returns the counted minutes of `date`. `entries` may include the day before, which can overlap it. */
+export function sumCountedMinutes(
+  entries: readonly TimeEntry[],
+  date: string,
+): number {
+  return listCountedEntries(entries)
+    .filter(({ entry }) => entry.date === date)
+    .reduce((sum, { countedMinutes }) => sum + countedMinutes, 0);
+}

@@ -1,0 +1,6 @@
+export interface AppInfo {
+  version: string;
+  buildNumber: string;
+  /** The phone's languages as two-letter codes, most preferred first. */
+  languageCodes: readonly string[];
+}
