@@ -1,0 +1,3 @@
+import { bundleFunctions } from '../../functions/bundle-functions.mjs';
+
+await bundleFunctions(import.meta.dirname, 'index.ts');

@@ -1,0 +1,3 @@
+import { bundleFunctions } from './bundle-functions.mjs';
+
+await bundleFunctions(import.meta.dirname, 'src/index.ts');
