@@ -31,3 +31,6 @@ export function assertSuccessStatus(status: number, key: string): void {
     `HTTP status ${status} for key ${key}`,
   );
 }
+
+/** The `Files` directory of unfinished downloads. */
+export const DOWNLOAD_DIRECTORY = 'downloads';
