@@ -1,0 +1,20 @@
+import type { Unsubscribe } from '../../src/services/unsubscribe';
+
+export class Emitter<Value> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  hasListeners(): boolean {
+    return this.listeners.size > 0;
+  }
+
+  subscribe(listener: (value: Value) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  emit(value: Value): void {
+    [...this.listeners].forEach(listener => listener(value));
+  }
+}
