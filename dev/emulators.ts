@@ -9,7 +9,7 @@ export interface EmulatorAddresses {
   functionsPort: number;
 }
 
-/** The ports are those of dev/firebase.json. */
+/** The ports are those of firebase.dev.json. */
 export const EMULATORS: EmulatorAddresses = {
   host: '127.0.0.1',
   authPort: 9099,

@@ -7,4 +7,9 @@ jest.mock('react-native-safe-area-context', () => {
   return mock.default ?? mock;
 });
 
-configure({ asyncUtilTimeout: 45_000 });
+configure({ asyncUtilTimeout: 30_000 });
+
+// Real network replies update the screens at any moment, which `act` cannot enclose.
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
