@@ -23,6 +23,11 @@ export const lightColors = {
   infoContainer: '#E1ECFD',
   special: '#6F2DB5',
   specialContainer: '#F0E5FD',
+  onDanger: '#FFFFFF',
+  inverseContainer: '#2A4435',
+  counter: '#B92525',
+  onCounter: '#FFFFFF',
+  scrim: '#00000099',
 };
 
 export type Colors = typeof lightColors;
@@ -53,4 +58,9 @@ export const darkColors: Colors = {
   infoContainer: '#14294A',
   special: '#D3B0FF',
   specialContainer: '#2F1B4A',
+  onDanger: '#411614',
+  inverseContainer: '#2E4D3D',
+  counter: '#B92525',
+  onCounter: '#FFFFFF',
+  scrim: '#000000B3',
 };

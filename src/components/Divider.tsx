@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+
+export function Divider({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.divider, { backgroundColor: colors.border }, style]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  divider: { height: 1 },
+});

@@ -1,0 +1,20 @@
+import { createContext, useContext } from 'react';
+import type { Tone } from '../../themes/tones';
+
+export type ShowToast = (message: string, tone?: Tone) => void;
+
+export interface Overlay {
+  showToast: ShowToast;
+  /** Hides the content from screen readers until the returned function is called. */
+  registerOpenSheet(): () => void;
+}
+
+export const OverlayContext = createContext<Overlay | null>(null);
+
+export function useOverlay(): Overlay {
+  const overlay = useContext(OverlayContext);
+  if (!overlay) {
+    throw new Error('useOverlay requires an OverlayProvider ancestor.');
+  }
+  return overlay;
+}
