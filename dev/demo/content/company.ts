@@ -2,6 +2,7 @@ import type { Company, MopStep } from '../../../src/domain/schemas/company';
 
 export const DEFAULT_COMPANY_CODE = 'RHEINREIN';
 export const COMPANY_NAME = 'RheinRein Gebäudedienste';
+export const FEDERAL_STATE = 'NW';
 export const COMPANY_ADDRESS = 'Musterstraße 1, 50667 Köln';
 /** From the range that the Bundesnetzagentur reserves for fiction, so that a call reaches nobody. */
 export const OFFICE_PHONE_NUMBER = '+49 221 4710100';
