@@ -16,8 +16,8 @@ export interface SampleDocument {
 }
 
 const MARGIN = 56;
-const PAGE_WIDTH = 595;
-const PAGE_HEIGHT = 842;
+const PAGE_WIDTH = 595.28;
+const PAGE_HEIGHT = 841.89;
 const CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN;
 const FOOTER_HEIGHT = 80;
 const ROW_HEIGHT = 22;
