@@ -1,15 +1,22 @@
-const SIGNATURES = [
-  { contentType: 'image/jpeg', bytes: Buffer.from('ffd8ff', 'hex') },
-  { contentType: 'image/png', bytes: Buffer.from('89504e470d0a1a0a', 'hex') },
-  { contentType: 'application/pdf', bytes: Buffer.from('%PDF-') },
-] as const;
+import {
+  getMediaFormat,
+  SAMPLE_BYTE_COUNT,
+} from '../../../src/domain/media-content';
 
-export type MediaContentType = (typeof SIGNATURES)[number]['contentType'];
+const CONTENT_TYPES = {
+  jpeg: 'image/jpeg',
+  png: 'image/png',
+  pdf: 'application/pdf',
+} as const;
 
-/** Identifies JPEG, PNG and PDF by their magic bytes. Returns `null` for anything else. */
+export type MediaContentType =
+  (typeof CONTENT_TYPES)[keyof typeof CONTENT_TYPES];
+
+/** Identifies a complete JPEG, PNG or PDF file by its magic bytes. Returns `null` for anything else. */
 export function detectContentType(content: Buffer): MediaContentType | null {
-  const signature = SIGNATURES.find(({ bytes }) =>
-    bytes.equals(content.subarray(0, bytes.length)),
+  const format = getMediaFormat(
+    content.subarray(0, SAMPLE_BYTE_COUNT).toString('latin1'),
+    content.subarray(-SAMPLE_BYTE_COUNT).toString('latin1'),
   );
-  return signature?.contentType ?? null;
+  return format && CONTENT_TYPES[format];
 }
