@@ -9,6 +9,9 @@ import { Badge, type BadgeProps } from './Badge';
 import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 
+/** Below this width, a wide `trailing` element moves to its own line. */
+const MIN_CONTENT_WIDTH = 112;
+
 export interface ListRowProps {
   title: string;
   subtitle?: string;
@@ -60,7 +63,7 @@ export function ListRow({
         {badge && <Badge {...badge} />}
         {value ? <AppText color="textMuted">{value}</AppText> : null}
       </View>
-      {trailing}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {hasChevron && <Icon icon={ChevronRight} color="textMuted" />}
     </>
   );
@@ -86,6 +89,8 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: CONTROL_HEIGHT,
@@ -93,12 +98,14 @@ const styles = StyleSheet.create({
   },
   // The badge and the value move below the title where one line is too narrow.
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: MIN_CONTENT_WIDTH,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
+  trailing: { marginLeft: 'auto' },
   texts: { flexGrow: 1, maxWidth: '100%' },
 });

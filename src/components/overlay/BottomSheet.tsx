@@ -1,9 +1,35 @@
 import { Portal } from '@gorhom/portal';
-import type { ReactElement } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  useCallback,
+  useContext,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 export interface BottomSheetProps extends SheetPanelProps {
   visible: boolean;
+}
+
+/** Unlike `useIsFocused`, this also works outside a navigator, where it returns true. */
+function useIsScreenFocused(): boolean {
+  const navigation = useContext(NavigationContext);
+  const subscribeToFocus = useCallback(
+    (onChange: () => void) => {
+      const removeFocusListener = navigation?.addListener('focus', onChange);
+      const removeBlurListener = navigation?.addListener('blur', onChange);
+      return () => {
+        removeFocusListener?.();
+        removeBlurListener?.();
+      };
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(
+    subscribeToFocus,
+    () => navigation?.isFocused() ?? true,
+  );
 }
 
 /**
@@ -14,7 +40,9 @@ export function BottomSheet({
   visible,
   ...panelProps
 }: BottomSheetProps): ReactElement | null {
-  if (!visible) {
+  // A notification can open another screen, which the sheet must not cover.
+  const isScreenFocused = useIsScreenFocused();
+  if (!visible || !isScreenFocused) {
     return null;
   }
   return (

@@ -41,7 +41,13 @@ export function OverlayProvider({
           >
             {children}
           </View>
-          <PortalHost name="root" />
+          {/* A modal sheet hides its siblings from VoiceOver; this wrapper exempts the toast. */}
+          <View
+            collapsable={false}
+            style={[StyleSheet.absoluteFill, styles.host]}
+          >
+            <PortalHost name="root" />
+          </View>
           {toast && <Toast content={toast} onHide={hideToast} />}
         </View>
       </PortalProvider>
@@ -51,4 +57,5 @@ export function OverlayProvider({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  host: { pointerEvents: 'box-none' },
 });

@@ -55,7 +55,7 @@ export function Toast({ content, onHide }: ToastProps): ReactElement {
 
   const translateY = progress.interpolate({
     inputRange: [0, 1],
-    outputRange: [-spacing.lg, 0],
+    outputRange: [-(insets.top + CONTROL_HEIGHT), 0],
   });
   return (
     <Animated.View
@@ -66,7 +66,6 @@ export function Toast({ content, onHide }: ToastProps): ReactElement {
         {
           top: insets.top + spacing.xs,
           backgroundColor: colors[container],
-          opacity: progress,
           transform: [{ translateY }],
         },
       ]}
