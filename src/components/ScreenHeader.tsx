@@ -10,6 +10,9 @@ import { spacing, TOUCH_TARGET } from '../themes/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** The header does not scroll, so it must leave room for the content on a small phone. */
+const MAX_HEADER_FONT_SCALE = 1.3;
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -51,12 +54,18 @@ export function ScreenHeader({
           <AppText
             role="heading"
             variant={handleBack ? 'heading' : 'title'}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             numberOfLines={3}
           >
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+            <AppText
+              variant="secondary"
+              color="textMuted"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              numberOfLines={2}
+            >
               {subtitle}
             </AppText>
           ) : null}

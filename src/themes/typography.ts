@@ -56,11 +56,12 @@ export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
 
-/** Large variants grow less, so that a time or a long word still fits a width of 320 points. */
+/** These variants grow less, so that a time or a long word still fits a width of 320 points. */
 export const maxFontScales: Partial<Record<TextVariant, number>> = {
   timer: 1.1,
   display: 1.3,
   title: 1.3,
   headline: 1.5,
   heading: 1.7,
+  badge: 1.7,
 };
