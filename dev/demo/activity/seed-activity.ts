@@ -16,6 +16,7 @@ import { createOrders } from './orders';
 import { createDocumentReceipts, createThreadReceipts } from './read-receipts';
 import { createReports } from './reports';
 import { createTaskChecks } from './task-checks';
+import { createThreadSummaries } from './thread-summaries';
 import { createTimeEntries } from './time-entries';
 
 function addDocuments<Name extends CollectionName>(
@@ -77,5 +78,11 @@ export async function seedActivity(
     ...createDocumentReceipts(data),
     ...createThreadReceipts(data, messages),
   ]);
+  for (const [threadId, summary] of createThreadSummaries(messages)) {
+    batch.update(
+      context.firestore.collection('chatThreads').doc(threadId),
+      summary,
+    );
+  }
   await batch.commit();
 }
