@@ -111,10 +111,13 @@ export function applyQuery<Document extends { id: string }>(
   if ('id' in query) {
     return matches;
   }
-  if (query.orderBy) {
-    const [field, direction] = query.orderBy;
-    const sign = direction === 'asc' ? 1 : -1;
-    matches.sort((left, right) => sign * compareByField(left, right, field));
-  }
+  // Firestore orders equal values by id, which decides the documents within `limit`.
+  const [field, direction] = query.orderBy ?? ['id', 'asc'];
+  const sign = direction === 'asc' ? 1 : -1;
+  matches.sort(
+    (left, right) =>
+      sign *
+      (compareByField(left, right, field) || compareValues(left.id, right.id)),
+  );
   return matches.slice(0, query.limit);
 }
