@@ -36,12 +36,12 @@ service cloud.firestore {
     }
 
     // A missing document is readable, so that the app can tell it from a denied session.
+    // `isInAudience` is evaluated before the call, so a caller guards its use of `resource.data`.
     function canRead(isInAudience) {
       return hasValidSession()
         && (resource == null || (isInCallerCompany(resource.data) && isInAudience));
     }
 
-    // `resource.data` is an error for a missing document, so each audience tests for that first.
     function isOwnerOrOffice() {
       return resource == null || isOffice() || isCaller(resource.data.userId);
     }
@@ -64,8 +64,10 @@ service cloud.firestore {
       return value == null || isNonNegativeInt(value);
     }
 
+    // The schemas count code points, but `size` counts an emoji as two UTF-16 code units.
     function isOptionalText(value, maxLength) {
-      return value == null || (value is string && value.size() <= maxLength);
+      return value == null
+        || (value is string && value.replace('[\\x{10000}-\\x{10FFFF}]', '_').size() <= maxLength);
     }
 
     function hasText(value) {
@@ -380,10 +382,10 @@ service cloud.firestore {
           && (line.get('productName', null) == null || line.productName.matches('(?s).{1,200}'));
       }
 
-      // Rules have no loops. The 10 is MAX_ORDER_LINE_COUNT.
+      // Rules have no loops. The 12 is MAX_ORDER_LINE_COUNT; 14 lines exceed the limit of 1,000 expressions.
       function areOrderLines(lines) {
         let count = lines.size();
-        return lines is list && count >= 1 && count <= 10
+        return lines is list && count >= 1 && count <= 12
           && isOrderLine(lines[0])
           && (count <= 1 || isOrderLine(lines[1]))
           && (count <= 2 || isOrderLine(lines[2]))
@@ -393,7 +395,9 @@ service cloud.firestore {
           && (count <= 6 || isOrderLine(lines[6]))
           && (count <= 7 || isOrderLine(lines[7]))
           && (count <= 8 || isOrderLine(lines[8]))
-          && (count <= 9 || isOrderLine(lines[9]));
+          && (count <= 9 || isOrderLine(lines[9]))
+          && (count <= 10 || isOrderLine(lines[10]))
+          && (count <= 11 || isOrderLine(lines[11]));
       }
 
       function canCreateOrder(data) {

@@ -11,7 +11,7 @@ import {
 
 export const MAX_ORDER_QUANTITY = 99;
 /** The security rules validate each line, and their expression limit bounds the count. */
-export const MAX_ORDER_LINE_COUNT = 20;
+export const MAX_ORDER_LINE_COUNT = 12;
 
 export const orderLineSchema = z.object({
   productId: idSchema,
