@@ -7,7 +7,7 @@ import { createTestDevice, type TestDeviceOptions } from './test-device';
 export const TEST_PIN = '4719';
 
 type Name = string | RegExp;
-type TabName = 'Today' | 'Week' | 'Material' | 'Chat' | 'Me' | 'Office';
+type TabName = 'Today' | 'Week' | 'Supplies' | 'Chat' | 'Me' | 'Office';
 
 /** Waits until the button is shown and enabled, then presses it. */
 export async function pressButton(app: TestApp, name: Name): Promise<void> {

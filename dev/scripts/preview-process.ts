@@ -1,0 +1,68 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { findFreePort, isPortInUse } from '../ports';
+import {
+  DATA_DIRECTORY,
+  getToolPath,
+  PROJECT_DIRECTORY,
+  type ServerProcess,
+  startServer,
+} from './processes';
+
+const CONFIG_ARG = '--config=dev/browser/vite.config.mts';
+
+export interface BuiltPreview {
+  url: string;
+  stop(): Promise<void>;
+}
+
+export function getPreviewUrl(port: number): string {
+  return `http://127.0.0.1:${port}`;
+}
+
+function startVite(
+  args: string[],
+  port: number,
+  logPath: string,
+): Promise<ServerProcess> {
+  return startServer({
+    name: 'The browser preview',
+    command: getToolPath('vite'),
+    args: [...args, CONFIG_ARG, `--port=${port}`],
+    logPath,
+    isReady: () => isPortInUse(port),
+  });
+}
+
+/** Serves the sources, and reloads the page when one changes. */
+export function startLivePreview(port: number): Promise<ServerProcess> {
+  return startVite(['dev'], port, path.join(DATA_DIRECTORY, 'preview.log'));
+}
+
+/** Serves a one-off build on a free port. Later edits and parallel runs cannot disturb it. */
+export async function startBuiltPreview(): Promise<BuiltPreview> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'glanzzeit-preview-'));
+  const outputArg = `--outDir=${path.join(directory, 'site')}`;
+  await promisify(execFile)(
+    getToolPath('vite'),
+    ['build', CONFIG_ARG, outputArg, '--logLevel=error'],
+    // Jest sets NODE_ENV to `test`, which would select React's slower development build.
+    { cwd: PROJECT_DIRECTORY, env: { ...process.env, NODE_ENV: 'production' } },
+  );
+  const port = await findFreePort();
+  const server = await startVite(
+    ['preview', outputArg],
+    port,
+    path.join(directory, 'preview.log'),
+  );
+  return {
+    url: getPreviewUrl(port),
+    async stop() {
+      await server.stop();
+      await rm(directory, { recursive: true });
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { availableParallelism } from 'node:os';
+import { startEmulators } from './emulator-process';
+import { findChromium } from './prerequisites';
+import { getToolPath, runCommand } from './processes';
+import { runScript } from './run-script';
+
+const MIN_WORKER_COUNT = 2;
+// The Functions emulator runs one trigger at a time, so more workers would only wait for it.
+const MAX_WORKER_COUNT = 4;
+const WORKER_OPTION_PATTERN = /^(-i|-w|--runInBand|--maxWorkers)/;
+
+/** Leaves one core to the emulators, unless `args` sets the worker count. */
+function getWorkerArgs(args: readonly string[]): string[] {
+  if (args.some(arg => WORKER_OPTION_PATTERN.test(arg))) {
+    return [];
+  }
+  const workerCount = Math.min(
+    MAX_WORKER_COUNT,
+    Math.max(MIN_WORKER_COUNT, availableParallelism() - 1),
+  );
+  return [`--maxWorkers=${workerCount}`];
+}
+
+runScript(async () => {
+  const args = process.argv.slice(2);
+  findChromium();
+  await startEmulators();
+  return runCommand(getToolPath('jest'), [...getWorkerArgs(args), ...args]);
+});
