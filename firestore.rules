@@ -36,7 +36,7 @@ service cloud.firestore {
     }
 
     // A missing document is readable, so that the app can tell it from a denied session.
-    // `isInAudience` is evaluated before the call, so a caller guards its use of `resource.data`.
+    // `resource.data` is then an error, so the expression for `isInAudience` tests `resource` too.
     function canRead(isInAudience) {
       return hasValidSession()
         && (resource == null || (isInCallerCompany(resource.data) && isInAudience));

@@ -68,11 +68,10 @@ describe.each(recordWriteSchema.options.map(({ shape }) => shape))(
 
     test('accepts a record with every field of the schema', async () => {
       const record = buildRecord();
-      const { id: _id, ...data } = recordSchema.parse({
-        id: getId(record),
-        ...record.data,
-      });
-      await assertSucceeds(sendAsOwner({ path: record.path, data }));
+      const parsed = recordSchema.parse({ id: getId(record), ...record.data });
+      await assertSucceeds(
+        sendAsOwner(withFields(record, { ...parsed, id: undefined })),
+      );
     });
 
     test('lets only the fields with a default be missing', async () => {
