@@ -1,16 +1,15 @@
-import { execFile } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { findFreePort, isPortInUse } from '../ports';
 import {
   DATA_DIRECTORY,
   getToolPath,
-  PROJECT_DIRECTORY,
+  runCommand,
   type ServerProcess,
   startServer,
 } from './processes';
+import { ScriptError } from './script-error';
 
 const CONFIG_ARG = '--config=dev/browser/vite.config.mts';
 
@@ -46,12 +45,16 @@ export function startLivePreview(port: number): Promise<ServerProcess> {
 export async function startBuiltPreview(): Promise<BuiltPreview> {
   const directory = await mkdtemp(path.join(tmpdir(), 'glanzzeit-preview-'));
   const outputArg = `--outDir=${path.join(directory, 'site')}`;
-  await promisify(execFile)(
+  const exitCode = await runCommand(
     getToolPath('vite'),
     ['build', CONFIG_ARG, outputArg, '--logLevel=error'],
     // Jest sets NODE_ENV to `test`, which would select React's slower development build.
-    { cwd: PROJECT_DIRECTORY, env: { ...process.env, NODE_ENV: 'production' } },
+    { NODE_ENV: 'production' },
   );
+  if (exitCode !== 0) {
+    await rm(directory, { recursive: true });
+    throw new ScriptError('The preview did not build: see the errors above.');
+  }
   const port = await findFreePort();
   const server = await startVite(
     ['preview', outputArg],

@@ -58,9 +58,11 @@ export async function stopAllProcesses(): Promise<void> {
 export async function runCommand(
   command: string,
   args: string[],
+  variables: Record<string, string> = {},
 ): Promise<number> {
   const child = spawn(command, args, {
     cwd: PROJECT_DIRECTORY,
+    env: { ...process.env, ...variables },
     stdio: 'inherit',
   });
   await trackChild(child);
