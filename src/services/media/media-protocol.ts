@@ -32,5 +32,5 @@ export function assertSuccessStatus(status: number, key: string): void {
   );
 }
 
-/** The `Files` directory of unfinished downloads. */
-export const DOWNLOAD_DIRECTORY = 'downloads';
+/** Holds unfinished downloads. It is inside the media cache's directory, which sign-out removes. */
+export const DOWNLOAD_DIRECTORY = 'media/downloads';

@@ -140,7 +140,7 @@ test('download reports progress as a fraction', async () => {
   request.emitProgress(25, 100);
   request.respond(200, { 'Content-Length': '100' });
 
-  expect(await download).toBe('downloads/id');
+  expect(await download).toBe('media/downloads/id');
   expect(onProgress).toHaveBeenCalledWith(0.25);
 });
 
@@ -150,5 +150,5 @@ test('a download shorter than its Content-Length is rejected and removed', async
   await expect(store.download('key')).rejects.toMatchObject({
     reason: 'network',
   });
-  expect(mockFiles.removePath).toHaveBeenCalledWith('downloads/id');
+  expect(mockFiles.removePath).toHaveBeenCalledWith('media/downloads/id');
 });
