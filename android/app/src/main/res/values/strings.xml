@@ -1,3 +1,4 @@
 <resources>
-    <string name="app_name">Glanzzeit</string>
+    <string name="app_name" translatable="false">Glanzzeit</string>
+    <string name="push_channel_id" translatable="false">messages</string>
 </resources>
