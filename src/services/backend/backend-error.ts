@@ -15,3 +15,7 @@ export class BackendError extends Error {
     this.reason = reason;
   }
 }
+
+export function isNetworkError(error: unknown): boolean {
+  return error instanceof BackendError && error.reason === 'network';
+}

@@ -1,0 +1,3 @@
+export function useNewDocumentCount(): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function useOfficeInboxCount(): number {
+  return 0;
+}

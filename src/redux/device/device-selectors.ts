@@ -1,0 +1,5 @@
+import type { RootState } from '../types';
+
+export function selectIsOnline(state: RootState): boolean {
+  return state.device.isOnline;
+}
