@@ -44,12 +44,10 @@ test('the stamp shows the capture time in Berlin', async () => {
 test('a file that is not an image is refused and removed', async () => {
   const device = createFakeDevice();
   await device.files.writeFile('picked', Buffer.from('plain text'));
-  jest
-    .spyOn(device.camera, 'pickPhoto')
-    .mockResolvedValue({
-      status: 'picked',
-      temporaryUri: device.files.getUri('picked'),
-    });
+  jest.spyOn(device.camera, 'pickPhoto').mockResolvedValue({
+    status: 'picked',
+    temporaryUri: device.files.getUri('picked'),
+  });
 
   expect(await capturePhoto(device, 'text')).toEqual({
     status: 'not_an_image',
