@@ -1,3 +1,4 @@
+/* eslint-env es2022 */
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
