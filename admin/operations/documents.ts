@@ -7,6 +7,7 @@ import type {
   DocumentCategory,
   PublishedDocument,
 } from '../../src/domain/schemas/published-document';
+import { buildDocumentsQuery } from './admin-queries';
 import {
   type Change,
   isEffective,
@@ -23,7 +24,7 @@ import {
   uploadFiles,
   type Uploads,
 } from './media';
-import { readDocumentsByIds } from './read-documents';
+import { readDocuments, readDocumentsByIds } from './read-documents';
 
 /** The key is the category, the addressee and the content. Other content is a new, unread document. */
 export interface DocumentInput {
@@ -103,4 +104,36 @@ export async function publishDocuments(
   const plan = await planDocuments(context, company, inputs);
   await writeDocuments(context, plan);
   return listPlannedDocuments(plan.changes);
+}
+
+/** `userId` limits the result to the documents addressed to that user. */
+export async function listPublishedDocuments(
+  context: AdminContext,
+  company: Company,
+  {
+    category,
+    title,
+    userId,
+  }: Pick<DocumentInput, 'category' | 'title'> & { userId?: string },
+): Promise<PublishedDocument[]> {
+  const query = buildDocumentsQuery(company.id, category, title);
+  const documents = await readDocuments(context, query);
+  return documents.filter(
+    document => userId === undefined || document.userId === userId,
+  );
+}
+
+/** Takes documents out of the app, for example a payslip that went to the wrong person. */
+export async function withdrawDocuments(
+  context: AdminContext,
+  documents: readonly PublishedDocument[],
+): Promise<void> {
+  for (const [index, document] of documents.entries()) {
+    // The file goes first, so that a repeated run still finds the record. A public file stays: a product may share it.
+    if (document.userId !== null) {
+      await context.bucket.delete(document.path);
+    }
+    await context.firestore.collection('documents').doc(document.id).delete();
+    context.onProgress?.(index + 1, documents.length);
+  }
 }

@@ -24,3 +24,15 @@ export function assertNoIssues(issues: readonly InputIssue[]): void {
     throw new InvalidInputError(issues);
   }
 }
+
+const MAX_LISTED_PROBLEM_COUNT = 100;
+
+/** Returns the message for a run that stops before its first write. */
+export function listProblems(problems: readonly string[]): string {
+  const omittedCount = problems.length - MAX_LISTED_PROBLEM_COUNT;
+  return [
+    ...problems.slice(0, MAX_LISTED_PROBLEM_COUNT),
+    ...(omittedCount > 0 ? [`… and ${omittedCount} more.`] : []),
+    `Errors: ${problems.length}. Nothing was written.`,
+  ].join('\n');
+}

@@ -108,10 +108,12 @@ export async function planShifts(
       return planChange('shifts', undefined, fields);
     }
     const isRestored = restoresCancelled && stored.status === 'cancelled';
+    const restoredStatus =
+      stored.userId === input.userId ? 'planned' : 'assigned';
     return planChange('shifts', stored, {
       end: input.end,
       isSpecialCleaning: input.isSpecialCleaning,
-      ...(isRestored && { status: 'planned', userId: input.userId }),
+      status: isRestored ? restoredStatus : undefined,
     });
   });
   const coverRequestChanges = await planCoverRequests(

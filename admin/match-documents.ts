@@ -1,0 +1,101 @@
+import { parse } from 'node:path';
+import type { Account } from './operations/accounts';
+import { AdminError, listProblems } from './operations/errors';
+import { groupByKey, normalizePersonnelNumber } from './operations/keys';
+
+const NUMBER_PLACEHOLDER = '{number}';
+
+const YEAR = '20[2-9]\\d';
+const MONTH = '(?:0?[1-9]|1[0-2])';
+const DAY = '(?:0?[1-9]|[12]\\d|3[01])';
+/** Matches the parts of a date, joined by spaces. */
+const DATE_PATTERN = new RegExp(
+  `^(?:${YEAR}(?: ${MONTH}(?: ${DAY})?)?|(?:(?:${DAY} )?${MONTH} )${YEAR}|${YEAR}\\d\\d(?:\\d\\d)?)$`,
+);
+
+/**
+ * A name holds a personnel number, and at most a date before or after it. Existing numbers are not
+ * consulted: `Lohn_2027-01_9999` must not go to user 1 because nobody has the number 9999.
+ */
+function listNumberCandidates(name: string): string[] {
+  const words = name.split(/[^\p{L}\p{N}]+/u);
+  const numbers = words.filter(word => /\d/.test(word));
+  if (words.length === 1 || numbers.length === 0) {
+    return numbers;
+  }
+  if (DATE_PATTERN.test(numbers.join(' '))) {
+    return [];
+  }
+  if (numbers.length === 1) {
+    return numbers;
+  }
+  return [
+    ...(DATE_PATTERN.test(numbers.slice(1).join(' '))
+      ? numbers.slice(0, 1)
+      : []),
+    ...(DATE_PATTERN.test(numbers.slice(0, -1).join(' '))
+      ? numbers.slice(-1)
+      : []),
+  ];
+}
+
+/** `*` can match in several ways, so the name is read with the shortest and with the longest match. */
+function listPatternCandidates(name: string, pattern: string): string[] {
+  const source = pattern
+    .replace(/\.pdf$/i, '')
+    .split(NUMBER_PLACEHOLDER)
+    .map(part => part.replace(/[.+?^${}()|[\]\\]/g, '\\$&'))
+    .join('(?<!\\d)([^_ ]+)(?!\\d)');
+  const candidates = ['.*?', '.*'].flatMap(
+    wildcard =>
+      new RegExp(`^${source.replaceAll('*', wildcard)}$`, 'i').exec(
+        name,
+      )?.[1] ?? [],
+  );
+  return [...new Set(candidates)];
+}
+
+/** Returns the addressee of each file name, or throws one error that lists every file without exactly one. */
+export function matchFilesToAccounts(
+  fileNames: readonly string[],
+  accounts: readonly Account[],
+  pattern?: string,
+): Map<string, Account> {
+  if (pattern !== undefined && pattern.split(NUMBER_PLACEHOLDER).length !== 2) {
+    throw new AdminError(
+      `--pattern "${pattern}" must contain ${NUMBER_PLACEHOLDER} once.`,
+    );
+  }
+  const accountsByNumber = groupByKey(accounts, ({ user }) =>
+    normalizePersonnelNumber(user.personnelNumber ?? ''),
+  );
+  const accountsByFileName = new Map<string, Account>();
+  const problems: string[] = [];
+  for (const fileName of fileNames) {
+    const { name } = parse(fileName.normalize('NFC'));
+    const [number, ...otherNumbers] =
+      pattern === undefined
+        ? listNumberCandidates(name)
+        : listPatternCandidates(name, pattern);
+    if (number === undefined || otherNumbers.length > 0) {
+      problems.push(
+        `${fileName}: The name does not show exactly one personnel number. Rename the file, or give the number's position, as in --pattern "Lohn_*_{number}".`,
+      );
+      continue;
+    }
+    const matches =
+      accountsByNumber.get(normalizePersonnelNumber(number)) ?? [];
+    if (matches[0] && matches.length === 1) {
+      accountsByFileName.set(fileName, matches[0]);
+    } else {
+      const usernames = matches.map(({ username }) => username).join(', ');
+      problems.push(
+        `${fileName}: The personnel number ${number} belongs to ${usernames || 'no user'}.`,
+      );
+    }
+  }
+  if (problems.length > 0) {
+    throw new AdminError(listProblems(problems));
+  }
+  return accountsByFileName;
+}
