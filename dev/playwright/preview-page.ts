@@ -11,6 +11,7 @@ import {
 import type { ReceivedPush } from '../FakePush';
 
 const ACTION_TIMEOUT_MS = 45_000;
+const POLL_INTERVAL_MS = 50;
 
 export interface PreviewPageOptions {
   language?: Language;
@@ -85,8 +86,16 @@ export class PreviewPage {
     await this.page.mouse.wheel(0, distance);
   }
 
+  /** Rejects at once if the page throws while it starts. */
   async waitForDevice(): Promise<void> {
-    await this.page.waitForFunction(() => 'preview' in window);
+    const deadline = Date.now() + ACTION_TIMEOUT_MS;
+    while (!(await this.page.evaluate(() => 'preview' in window))) {
+      if (this.pageErrors.length > 0 || Date.now() > deadline) {
+        const stacks = this.pageErrors.map(error => error.stack).join('\n');
+        throw new Error(`The preview did not start.\n${stacks}`);
+      }
+      await this.page.waitForTimeout(POLL_INTERVAL_MS);
+    }
   }
 
   /** Kills and cold-starts the app. Storage, files and settings stay. */
@@ -178,9 +187,6 @@ export async function openPreviewPage(
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const app = new PreviewPage(await context.newPage(), language);
   await app.page.goto(`${previewUrl}/?frame=off`);
-  await app.waitForDevice().catch(cause => {
-    const stacks = app.pageErrors.map(error => error.stack).join('\n');
-    throw new Error(`The preview did not start.\n${stacks}`, { cause });
-  });
+  await app.waitForDevice();
   return app;
 }

@@ -11,7 +11,7 @@ import {
 } from './processes';
 import { ScriptError } from './script-error';
 
-const CONFIG_ARG = '--config=dev/browser/vite.config.mts';
+const CONFIG_ARG = '--config=dev/browser/vite.config.ts';
 
 export interface BuiltPreview {
   url: string;

@@ -42,6 +42,7 @@ export async function createBrowserDevice(
   const backend = createFirebaseBackend({
     options: FIREBASE_OPTIONS,
     persistence: browserLocalPersistence,
+    appName: 'preview',
     logger,
     emulators,
   });

@@ -13,3 +13,14 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeAll(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
+
+// Firebase Auth leaves its 30 s timeout running after a failed request, which would delay Jest's exit.
+const timers: NodeJS.Timeout[] = [];
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(target, _receiver, parameters: Parameters<typeof setTimeout>) {
+    const timer = target(...parameters);
+    timers.push(timer);
+    return timer;
+  },
+});
+afterAll(() => timers.forEach(timer => timer.unref()));

@@ -10,7 +10,7 @@ const RESOLVED_EXTENSIONS = [
 ];
 
 export default defineConfig(({ command }) => ({
-  root: import.meta.dirname,
+  root: __dirname,
   cacheDir: '../../node_modules/.vite',
   plugins: [createNetworkPlugin()],
   define: { global: 'globalThis', __DEV__: command === 'serve' },
