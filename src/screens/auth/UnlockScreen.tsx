@@ -20,7 +20,7 @@ export function UnlockScreen({
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const firstName = useAppSelector(
-    state => selectCurrentUser(state)?.firstName,
+    state => selectCurrentUser(state)?.displayName.split(' ')[0],
   );
   const isBiometricEnabled = useAppSelector(
     state => state.session.lock?.isBiometricEnabled ?? false,
