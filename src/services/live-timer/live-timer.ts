@@ -17,6 +17,7 @@ export interface LiveTimerContent {
   };
 }
 
+/** On `end` the system opens the app, where the user ends the shift with a position. */
 export type LiveTimerEvent = 'toggle_break' | 'end' | 'dismissed';
 
 /** The running time outside the app: lock screen, live status area and watch. */
