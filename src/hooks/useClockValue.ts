@@ -2,9 +2,10 @@ import { useEffect, useReducer } from 'react';
 import { SECOND_MS } from '../domain/time/units';
 import { useServices } from './useServices';
 
-/** Returns `derive(now)`, and renders again only when that value changes. It is checked once a second. */
+/** Returns `derive(now)`, and renders again only when that value changes. */
 export function useClockValue<Value extends string | number | boolean>(
   derive: (now: number) => Value,
+  checkIntervalMs = SECOND_MS,
 ): Value {
   const { clock } = useServices();
   const [, forceRender] = useReducer(
@@ -18,9 +19,9 @@ export function useClockValue<Value extends string | number | boolean>(
       if (derive(clock.getNow()) !== value) {
         forceRender();
       }
-    }, SECOND_MS);
+    }, checkIntervalMs);
     return () => clearInterval(interval);
-  }, [clock, derive, value]);
+  }, [checkIntervalMs, clock, derive, value]);
 
   return value;
 }

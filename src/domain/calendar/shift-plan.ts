@@ -57,3 +57,15 @@ export function findNextShift(
     .filter(shift => shift.date > today && !isCancelled(shift))
     .sort(compareShifts)[0];
 }
+
+/** Prefers a shift that has not ended to one that was missed. `shifts` are in order of start. */
+export function findShiftToStart(
+  shifts: readonly Shift[],
+  now: number,
+): Shift | undefined {
+  const activeShifts = shifts.filter(shift => !isCancelled(shift));
+  return (
+    activeShifts.find(shift => !hasShiftEnded(shift, now)) ??
+    activeShifts.at(-1)
+  );
+}

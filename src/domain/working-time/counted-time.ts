@@ -71,3 +71,19 @@ export function sumCountedMinutes(
     .filter(({ entry }) => entry.date === date)
     .reduce((sum, { countedMinutes }) => sum + countedMinutes, 0);
 }
+
+/** Has an element for each shift with a counted entry. */
+export function getCountedMinutesByShift(
+  entries: readonly TimeEntry[],
+): Map<string, number> {
+  const minutesByShift = new Map<string, number>();
+  for (const { entry, countedMinutes } of listCountedEntries(entries)) {
+    if (entry.shiftId !== null) {
+      minutesByShift.set(
+        entry.shiftId,
+        (minutesByShift.get(entry.shiftId) ?? 0) + countedMinutes,
+      );
+    }
+  }
+  return minutesByShift;
+}

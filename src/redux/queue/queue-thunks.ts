@@ -2,7 +2,10 @@ import type { z } from 'zod';
 import { recordWriteSchema } from '../../domain/collections';
 import { selectDocument } from '../cache/cache-selectors';
 import { getUploadPath } from '../media/media-paths';
-import { requireAccount } from '../session/session-selectors';
+import {
+  requireAccount,
+  selectCurrentUser,
+} from '../session/session-selectors';
 import type { AppThunk, RootState } from '../types';
 import {
   getRecordKey,
@@ -129,6 +132,23 @@ function listItemsOf({ queue }: RootState, recordKey: string): QueueItem[] {
   );
 }
 
+/** The rules refuse a message whose sender has been renamed since it was written. */
+function prepareRetry(state: RootState, item: QueueItem): QueueItem {
+  const senderName = selectCurrentUser(state)?.displayName;
+  if (
+    item.type === 'record' &&
+    item.write.collection === 'messages' &&
+    senderName
+  ) {
+    return {
+      ...item,
+      failure: null,
+      write: { ...item.write, record: { ...item.write.record, senderName } },
+    };
+  }
+  return { ...item, failure: null };
+}
+
 /** Sends a failed record, and its failed photos, again. */
 export function retryRecord(recordKey: string): AppThunk {
   return (dispatch, getState) => {
@@ -137,7 +157,7 @@ export function retryRecord(recordKey: string): AppThunk {
     );
     if (failedItems.length > 0) {
       dispatch(
-        putQueueItems(failedItems.map(item => ({ ...item, failure: null }))),
+        putQueueItems(failedItems.map(item => prepareRetry(getState(), item))),
       );
     }
   };
