@@ -17,6 +17,8 @@ export default defineConfig(({ command }) => ({
   resolve: {
     alias: { 'react-native': 'react-native-web' },
     extensions: RESOLVED_EXTENSIONS,
+    // The default includes `jsnext:main`, which loads a second copy of moment without its locales.
+    mainFields: ['browser', 'module', 'main'],
   },
   optimizeDeps: {
     rolldownOptions: { resolve: { extensions: RESOLVED_EXTENSIONS } },
