@@ -13,7 +13,7 @@ import { useServices } from './useServices';
 export interface PhotoDraftOptions {
   sources: readonly [PhotoSource, ...PhotoSource[]];
   maxCount: number;
-  /** Draws the capture date and time into each photo. */
+  /** Draws the capture date and time into each photo from the camera. */
   isStamped: boolean;
   /** Returns the media key for a unique `fileName`. */
   createKey(fileName: string): string;

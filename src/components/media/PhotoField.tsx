@@ -18,10 +18,12 @@ export function PhotoField({
   style,
 }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
+  const isEveryPhotoStamped =
+    draft.isStamped && !draft.sources.includes('gallery');
   return (
     <FormField
       label={label ?? t('media.photos')}
-      hint={hint ?? (draft.isStamped ? t('media.stampHint') : undefined)}
+      hint={hint ?? (isEveryPhotoStamped ? t('media.stampHint') : undefined)}
       error={error}
       style={style}
     >

@@ -40,13 +40,15 @@ function formatStamp(instant: number): string {
 async function importPhoto(
   { camera, clock, files }: DraftServices,
   temporaryUri: string,
-  { key, isStamped }: CaptureOptions,
+  { source, key, isStamped }: CaptureOptions,
 ): Promise<CaptureResult> {
   const takenAt = clock.getNow();
   const path = getUploadPath(key);
-  const photoUri = isStamped
-    ? await camera.stampPhoto(temporaryUri, formatStamp(takenAt))
-    : temporaryUri;
+  // A gallery photo was taken at an unknown time, so a stamp would be false evidence.
+  const photoUri =
+    isStamped && source === 'camera'
+      ? await camera.stampPhoto(temporaryUri, formatStamp(takenAt))
+      : temporaryUri;
   await files.importFile(photoUri, path);
   const file = await files.getFileInfo(path);
   const format = file && (await readMediaFormat(files, file));

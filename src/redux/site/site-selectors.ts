@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Shift } from '../../domain/schemas/shift';
+import type { Room } from '../../domain/schemas/site';
 import type { DocumentsById } from '../cache/cache-format';
 import { selectDocumentsById } from '../cache/cache-selectors';
 import type { RootState } from '../types';
@@ -22,4 +23,15 @@ export function selectDoneTaskIds(
   shift: Shift,
 ): ReadonlySet<string> {
   return collectDoneTaskIds(selectDocumentsById(state, 'taskChecks'), shift);
+}
+
+export function selectFinishedRoomIds(
+  state: RootState,
+  shift: Shift,
+  rooms: readonly Room[],
+): string[] {
+  const doneTaskIds = selectDoneTaskIds(state, shift);
+  return rooms
+    .filter(room => room.tasks.every(task => doneTaskIds.has(task.id)))
+    .map(room => room.id);
 }

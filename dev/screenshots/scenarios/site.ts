@@ -1,0 +1,61 @@
+import { SITES } from '../../demo/content/sites';
+import type { PreviewPage } from '../../playwright/preview-page';
+import type { ScenarioContext } from '../scenario';
+
+const END_OF_LIST = 10_000;
+
+async function tickTasks(app: PreviewPage, titles: string[]): Promise<void> {
+  for (const title of titles) {
+    await app.page
+      .getByRole('checkbox', { name: title, checked: false })
+      .first()
+      .click();
+  }
+}
+
+export async function runScenario({
+  app,
+  t,
+  firestore,
+  getDemoCompany,
+  signIn,
+  capture,
+}: ScenarioContext): Promise<void> {
+  await signIn('elif');
+  await app.pressText(SITES.praxis.name);
+  await app.waitForText(t('reports.kinds.after'));
+  await capture('special-cleaning');
+
+  await app.pressButton(`${t('reports.kinds.before')}, ${t('site.noPhotos')}`);
+  await app.waitForText(t('reports.detail.takenAt'));
+  await app.pressButton(t('reports.form.submit'));
+  await app.waitForText(t('sync.photoCount', { count: 1 }));
+  await capture('before-photo-saved');
+  await app.scrollBy(END_OF_LIST);
+  await app.getByText(t('reports.form.saved')).waitFor({ state: 'hidden' });
+  await capture('end-of-list');
+  await app.pressButton(t('common.back'));
+
+  await app.pressText(SITES.rheinufer.name);
+  await app.waitForText(t('reports.reportIssue'));
+  await capture('before-start');
+
+  await app.pressButton(t('today.start'));
+  await app.pressButton(t('today.location.continue'));
+  await tickTasks(app, [
+    ...SITES.rheinufer.tasksByRoom.Empfang.map(task => task.title),
+    'Arbeitsflächen reinigen',
+    'Spüle entkalken',
+  ]);
+  await app.scrollBy(-END_OF_LIST);
+  await capture('running');
+
+  const { companyId } = await getDemoCompany();
+  const sites = await firestore
+    .collection('sites')
+    .where('companyId', '==', companyId)
+    .get();
+  await Promise.all(sites.docs.map(site => site.ref.update({ rooms: [] })));
+  await app.waitForText(t('site.empty.title'));
+  await capture('no-tasks');
+}

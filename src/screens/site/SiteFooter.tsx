@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import Palette from 'lucide-react-native/icons/palette';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { SectionTitle } from '../../components/SectionTitle';
+import type { Report } from '../../domain/schemas/report';
+import { CARD_GAP } from '../../themes/tokens';
+import { ReportCard } from '../reports/ReportCard';
+
+export function SiteFooter({
+  reports,
+}: {
+  reports: readonly Report[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sortedReports = [...reports].sort(
+    (left, right) => right.takenAt - left.takenAt,
+  );
+
+  return (
+    <View style={styles.footer}>
+      <ListGroup>
+        <ListRow
+          icon={Palette}
+          tone="primary"
+          title={t('site.howWeWork.title')}
+          subtitle={t('site.howWeWork.subtitle')}
+          onPress={() => navigation.navigate('HowWeWork')}
+        />
+      </ListGroup>
+      {reports.length > 0 && <SectionTitle title={t('site.shiftReports')} />}
+      {sortedReports.map(report => (
+        <ReportCard key={report.id} report={report} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: CARD_GAP, paddingTop: CARD_GAP },
+});
