@@ -1,16 +1,25 @@
 import { isAbsentOn } from '../../domain/calendar/absence-days';
+import type { Absence } from '../../domain/schemas/absence';
 import { selectOwnAbsences } from '../clock/clock-selectors';
-import { selectSyncState } from '../queue/queue-selectors';
+import { getRecordKey } from '../queue/queue-format';
+import { selectQueuedRecord } from '../queue/queue-selectors';
 import type { RootState } from '../types';
 
-/** A sick note whose photo alone is still queued has reached the office, and has `receivedAt`. */
+/** Whether the request has yet to reach the office. Its photo alone may follow later. */
+export function selectIsAbsenceUnsent(
+  state: RootState,
+  { id, status, receivedAt }: Absence,
+): boolean {
+  return (
+    status === 'requested' &&
+    receivedAt === null &&
+    selectQueuedRecord(state, getRecordKey('absences', id)) !== undefined
+  );
+}
+
 export function selectHasUnsentSickNote(state: RootState): boolean {
   return selectOwnAbsences(state).some(
-    ({ id, type, status, receivedAt }) =>
-      type === 'sick' &&
-      status === 'requested' &&
-      receivedAt === null &&
-      ['local', 'failed'].includes(selectSyncState(state, 'absences', id)),
+    absence => absence.type === 'sick' && selectIsAbsenceUnsent(state, absence),
   );
 }
 

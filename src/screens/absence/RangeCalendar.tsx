@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppPressable } from '../../components/AppPressable';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { MAX_GRID_FONT_SCALE, MonthGrid } from '../../components/MonthGrid';
+import { PeriodSwitcher } from '../../components/PeriodSwitcher';
+import {
+  addMonths,
+  type DateRange,
+  getMonth,
+  isDateInRange,
+} from '../../domain/time/calendar-date';
+import { useFormats } from '../../hooks/useFormats';
+import { useTheme } from '../../hooks/useTheme';
+import {
+  DISABLED_OPACITY,
+  radius,
+  spacing,
+  TOUCH_TARGET,
+} from '../../themes/tokens';
+
+interface RangeCalendarProps {
+  range: DateRange;
+  minimumDate?: string;
+  onChange(range: DateRange): void;
+}
+
+/** The first tap selects one day, and a tap on a later day extends the range to it. */
+export function RangeCalendar({
+  range,
+  minimumDate,
+  onChange,
+}: RangeCalendarProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatLongDate, formatMonthTitle } = useFormats();
+  const [month, setMonth] = useState(getMonth(range.from));
+  const [isSelectingEnd, setIsSelectingEnd] = useState(false);
+
+  function selectDate(date: string): void {
+    const isEnd = isSelectingEnd && date >= range.from;
+    onChange({ from: isEnd ? range.from : date, to: date });
+    setIsSelectingEnd(!isEnd);
+  }
+
+  function renderDay(date: string): ReactElement {
+    const isSelected = isDateInRange(date, range);
+    const isBoundary = date === range.from || date === range.to;
+    const isDisabled = minimumDate !== undefined && date < minimumDate;
+    return (
+      <AppPressable
+        aria-label={formatLongDate(date)}
+        aria-selected={isSelected}
+        disabled={isDisabled}
+        onPress={() => selectDate(date)}
+        style={[
+          styles.day,
+          isSelected && { backgroundColor: colors.primaryContainer },
+          isBoundary && { backgroundColor: colors.primary },
+          isDisabled && styles.disabledDay,
+        ]}
+      >
+        <AppText
+          weight={isSelected ? 'bold' : 'regular'}
+          color={isBoundary ? 'onPrimary' : 'text'}
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+        >
+          {Number(date.slice(-2))}
+        </AppText>
+      </AppPressable>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <PeriodSwitcher
+        period="month"
+        title={formatMonthTitle(month)}
+        hasPrevious={minimumDate === undefined || month > getMonth(minimumDate)}
+        onPrevious={() => setMonth(addMonths(month, -1))}
+        onNext={() => setMonth(addMonths(month, 1))}
+      />
+      <MonthGrid month={month} renderDay={renderDay} />
+      <AppText variant="secondary" color="textMuted" align="center">
+        {t('absence.form.calendarHint')}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.sm, paddingBottom: spacing.md },
+  day: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+    borderRadius: radius.tile,
+  },
+  disabledDay: { opacity: DISABLED_OPACITY },
+});
