@@ -1,3 +1,7 @@
+import { usePublishedDocuments } from './usePublishedDocuments';
+
+/** Counts the unopened documents and the unconfirmed briefings. */
 export function useNewDocumentCount(): number {
-  return 0;
+  return usePublishedDocuments().items.filter(({ readAt }) => readAt === null)
+    .length;
 }
