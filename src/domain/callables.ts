@@ -47,6 +47,8 @@ export const callableInputSchemas = {
   updateReportStatus: z.strictObject({
     reportId: idSchema,
     status: z.enum(['seen', 'resolved']),
+    /** The status that the caller saw. It tells Reject from Done, which both set `resolved`. */
+    expectedStatus: defaultToNull(z.enum(['open', 'seen'])),
     comment: commentSchema,
   }),
   recordAbsence: z.strictObject({

@@ -188,6 +188,21 @@ describe('after an approval', () => {
 
     expect((await readDocument('reports', report.id)).status).toBe('resolved');
   });
+
+  test('a rejection of the report by a second office user is refused', async () => {
+    const { id } = await createReport(employee);
+    const input = { reportId: id, expectedStatus: 'open' };
+    await team.office.call('updateReportStatus', { ...input, status: 'seen' });
+
+    const outcome = await team.secondOffice.getOutcome('updateReportStatus', {
+      ...input,
+      status: 'resolved',
+      comment: 'Not our device',
+    });
+
+    expect(outcome).toBe('already_decided');
+    expect((await readDocument('reports', id)).status).toBe('seen');
+  });
 });
 
 test.each([

@@ -9,15 +9,22 @@ import type { ParsedInput } from './parsed-input';
 /** `open` to `seen` is Approve, `open` to `resolved` is Reject, and `seen` to `resolved` is Done. */
 export async function updateReportStatus(
   context: CallContext,
-  { reportId, status, comment }: ParsedInput<'updateReportStatus'>,
+  {
+    reportId,
+    status,
+    expectedStatus,
+    comment,
+  }: ParsedInput<'updateReportStatus'>,
 ): Promise<void> {
   const report = await context.requireDocument('reports', reportId);
   if (isRepeatedDecision(context, report, { status, comment })) {
     return;
   }
   const isCompletion = report.status === 'seen' && status === 'resolved';
+  const hasExpectedStatus =
+    expectedStatus === null || expectedStatus === report.status;
   await assertCanDecide(context, report, {
-    isOpen: report.status === 'open' || isCompletion,
+    isOpen: hasExpectedStatus && (report.status === 'open' || isCompletion),
     isRejection: report.status === 'open' && status === 'resolved',
     comment,
   });
