@@ -34,3 +34,13 @@ export function getCompanyAbsencesQuery(
     limit,
   };
 }
+
+/** Two results are enough to find an office user other than the reader. */
+export function getOfficeUsersQuery(companyId: string): ListQueryOf<'users'> {
+  const query = getActiveUsersQuery(companyId);
+  return {
+    ...query,
+    where: [...query.where, ['role', '==', 'office']],
+    limit: 2,
+  };
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppPressable } from '../../components/AppPressable';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Badge, type BadgeProps } from '../../components/Badge';
+import { useDocument } from '../../hooks/useQuery';
+import { spacing, TOUCH_TARGET } from '../../themes/tokens';
+
+/** Below this width of the name, the badge moves to its own line. */
+const MIN_NAME_WIDTH = 112;
+
+/** Names the record's owner, and opens their page. */
+export function CardHeader({
+  userId,
+  subtitle,
+  badge,
+}: {
+  userId: string;
+  subtitle?: string;
+  badge: BadgeProps;
+}): ReactNode {
+  const navigation = useNavigation();
+  const { document: user } = useDocument('users', userId);
+  const name = user?.displayName ?? '…';
+
+  return (
+    <AppPressable
+      aria-label={[name, subtitle, badge.label].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Employee', { userId })}
+      style={styles.header}
+    >
+      <Avatar name={name} />
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <AppText weight="bold">{name}</AppText>
+          {subtitle ? (
+            <AppText variant="secondary" color="textMuted">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        <Badge {...badge} />
+      </View>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: TOUCH_TARGET,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexBasis: MIN_NAME_WIDTH },
+});
