@@ -1,6 +1,18 @@
+import { useMemo } from 'react';
+import { listUnansweredRequests } from '../domain/dispatch/cover-state';
 import type { CoverRequest } from '../domain/schemas/cover-request';
+import { getReceivedCoverRequestsQuery } from '../redux/cover/cover-queries';
+import { useAccount } from './useAccount';
+import { useNow } from './useNow';
+import { useQuery } from './useQuery';
 
-/** The requests that the user can still answer. */
+/** The requests that await the user's answer, in order of start. */
 export function useOpenCoverRequests(): CoverRequest[] {
-  return [];
+  const account = useAccount();
+  const now = useNow();
+  const { documents } = useQuery(getReceivedCoverRequestsQuery(account));
+  return useMemo(
+    () => listUnansweredRequests(documents, account.userId, now),
+    [account.userId, documents, now],
+  );
 }
