@@ -35,7 +35,7 @@ export function readMediaFile(path: string, kind: MediaKind): MediaFile {
   const contentType = detectContentType(file);
   if (!contentType || !CONTENT_TYPES[kind].includes(contentType)) {
     throw new AdminError(
-      `${path}: The content is not ${CONTENT_TYPES[kind].join(' or ')}.`,
+      `${path}: The file is incomplete, or its content is not ${CONTENT_TYPES[kind].join(' or ')}.`,
     );
   }
   return file;

@@ -8,10 +8,18 @@ const NUMBER_PLACEHOLDER = '{number}';
 const YEAR = '20[2-9]\\d';
 const MONTH = '(?:0?[1-9]|1[0-2])';
 const DAY = '(?:0?[1-9]|[12]\\d|3[01])';
-/** Matches the parts of a date, joined by spaces. */
-const DATE_PATTERN = new RegExp(
-  `^(?:${YEAR}(?: ${MONTH}(?: ${DAY})?)?|(?:(?:${DAY} )?${MONTH} )${YEAR}|${YEAR}\\d\\d(?:\\d\\d)?)$`,
-);
+/** The forms of a date in a file name, with its parts joined by spaces. */
+const DATE_FORMS = [
+  YEAR,
+  `${YEAR} ${MONTH}`,
+  `${YEAR} ${MONTH} ${DAY}`,
+  `${YEAR}\\d{2}`,
+  `${YEAR}\\d{4}`,
+  `${MONTH} ${YEAR}`,
+  `${DAY} ${MONTH} ${YEAR}`,
+];
+const MONTH_PATTERN = new RegExp(`^${MONTH}$`);
+const DATE_PATTERN = new RegExp(`^(?:${DATE_FORMS.join('|')})$`);
 
 /**
  * A name holds a personnel number, and at most a date before or after it. Existing numbers are not
@@ -23,7 +31,8 @@ function listNumberCandidates(name: string): string[] {
   if (words.length === 1 || numbers.length === 0) {
     return numbers;
   }
-  if (DATE_PATTERN.test(numbers.join(' '))) {
+  const digits = numbers.join(' ');
+  if (DATE_PATTERN.test(digits) || MONTH_PATTERN.test(digits)) {
     return [];
   }
   if (numbers.length === 1) {

@@ -21,7 +21,7 @@ import { AdminError, assertNoIssues } from '../operations/errors';
 import { findDuplicateKeys } from '../operations/keys';
 import { createCell, nameCell } from '../tables/cells';
 import type { Columns } from '../tables/columns';
-import type { ReadOptions } from '../tables/grids';
+import type { ReadOptions } from '../tables/read-grids';
 import { parseRows, planRows } from '../tables/rows';
 import { printSummary } from '../terminal';
 import {

@@ -12,7 +12,7 @@ import { prepareTeamImport } from '../imports/team-import';
 import { prepareUserImport } from '../imports/user-import';
 import { AdminError } from '../operations/errors';
 import type { Columns } from '../tables/columns';
-import type { ReadOptions } from '../tables/grids';
+import type { ReadOptions } from '../tables/read-grids';
 import { printSummary } from '../terminal';
 import {
   addCompanyCommand,

@@ -2,12 +2,13 @@ import { join } from 'node:path';
 import { type Command, InvalidArgumentError, Option } from 'commander';
 import type { z } from 'zod';
 import type { Company } from '../../src/domain/schemas/company';
-import { type ConnectionOptions, runConnected } from '../connection';
+import { runConnected } from '../connection';
 import { readCompany } from '../operations/companies';
 import type { AdminContext } from '../operations/context';
 import type { Columns } from '../tables/columns';
-import type { ReadOptions } from '../tables/grids';
+import type { ReadOptions } from '../tables/read-grids';
 import { readTable, type Table } from '../tables/table';
+import type { ConnectionOptions } from '../target';
 
 export interface CompanyOptions extends ConnectionOptions {
   company: string;

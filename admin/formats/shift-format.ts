@@ -18,7 +18,7 @@ import {
 } from '../tables/calendar-cells';
 import { flagCell } from '../tables/cells';
 import type { Columns } from '../tables/columns';
-import { MAX_ROW_COUNT } from '../tables/grids';
+import { MAX_ROW_COUNT } from '../tables/grid';
 import type { ParsedRow } from '../tables/rows';
 import {
   SITE_HEADERS,

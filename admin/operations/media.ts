@@ -21,7 +21,7 @@ export type Uploads = Map<string, MediaFile>;
 function getContentType(file: MediaFile): string {
   const contentType = detectContentType(file);
   if (!contentType) {
-    throw new AdminError('The file is not a PDF, JPEG or PNG.');
+    throw new AdminError('The file is not a complete PDF, JPEG or PNG.');
   }
   return contentType;
 }

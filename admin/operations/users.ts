@@ -121,8 +121,15 @@ function planUser(
   input: UserInput,
 ): Change<'users'> {
   if (stored) {
-    // After the first sign-in the language is the user's own setting.
-    return planChange('users', stored, { ...input, language: undefined });
+    const hasLostZeros =
+      input.personnelNumber === stored.personnelNumber?.replace(/^0+/, '');
+    return planChange('users', stored, {
+      ...input,
+      // After the first sign-in the language is the user's own setting.
+      language: undefined,
+      // Saving a CSV file in Excel drops leading zeros.
+      personnelNumber: hasLostZeros ? undefined : input.personnelNumber,
+    });
   }
   return planChange('users', undefined, {
     ...input,

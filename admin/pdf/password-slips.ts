@@ -1,4 +1,10 @@
+import type { Credentials } from '../../src/domain/callables';
 import type { Company } from '../../src/domain/schemas/company';
+import {
+  DEFAULT_LANGUAGE,
+  type Language,
+} from '../../src/domain/schemas/language';
+import { getTranslator } from '../../src/i18n/translator';
 import { formatInstant } from '../german-format';
 import type { Account } from '../operations/accounts';
 import { A4, COLORS, type Pdf, renderPdf, setTextStyle } from './render-pdf';
@@ -7,11 +13,19 @@ const MARGIN = 40;
 const SLIPS_PER_PAGE = 4;
 const SLIP_HEIGHT = (A4.height - 2 * MARGIN) / SLIPS_PER_PAGE;
 const SLIP_WIDTH = A4.width - 2 * MARGIN;
-const LABEL_WIDTH = 190;
+const LABEL_WIDTH = 230;
 const VALUE_SIZE = 15;
 
 export interface PasswordSlip extends Account {
   password: string;
+}
+
+/** The sign-in screen's label, in German for the office and in the user's language. */
+function getLabel(field: keyof Credentials, language: Language): string {
+  const labels = ([DEFAULT_LANGUAGE, language] as const).map(code =>
+    getTranslator(code).t(`auth.signIn.${field}`),
+  );
+  return [...new Set(labels)].join(' / ');
 }
 
 /** Shrinks the text to fit: a wrapped or cut username could not be typed in. */
@@ -42,15 +56,15 @@ function drawSlip(
   );
   drawFittedText(pdf, user.displayName, MARGIN, top + 43);
   const fields = [
-    ['Firmencode', company.code],
-    ['Benutzername', username],
-    ['Passwort', password],
+    ['companyCode', company.code],
+    ['username', username],
+    ['password', password],
   ] as const;
-  fields.forEach(([label, value], index) => {
+  fields.forEach(([field, value], index) => {
     const y = top + 74 + index * 29;
     pdf.roundedRect(MARGIN, y - 13, SLIP_WIDTH, 26, 6).fill(COLORS.shading);
     setTextStyle(pdf, { size: 10, color: COLORS.textMuted }).text(
-      label,
+      getLabel(field, user.language),
       MARGIN + 10,
       y,
       { lineBreak: false, baseline: 'middle' },

@@ -62,7 +62,7 @@ function parseDate(text: string): string | undefined {
 const datesByText = new Map<string, string | undefined>();
 
 export const dateCell = createCell(
-  'a valid date such as 13.01.2027 or 2027-01-13',
+  'a valid date in the form 13.01.2027 or 2027-01-13',
   text => {
     if (!datesByText.has(text)) {
       datesByText.set(text, parseDate(text));

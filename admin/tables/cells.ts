@@ -78,7 +78,9 @@ export function parseDecimal(
   const plainText = text.replace('−', '-').replace(',', '.');
   const value = Number(plainText);
   const isValid =
-    /^[+-]?\d*\.?\d+$/.test(plainText) && value >= min && value <= max;
+    /^[+-]?\d*\.?\d+(e[+-]?\d+)?$/i.test(plainText) &&
+    value >= min &&
+    value <= max;
   return isValid ? value : undefined;
 }
 

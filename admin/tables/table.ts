@@ -1,6 +1,7 @@
 import { AdminError } from '../operations/errors';
 import { type Columns, findField } from './columns';
-import { type Grid, MAX_ROW_COUNT, readGrids, type ReadOptions } from './grids';
+import { type Grid, MAX_ROW_COUNT } from './grid';
+import { readGrids, type ReadOptions } from './read-grids';
 
 export interface TableRow {
   /** As a spreadsheet shows it, counted from 1. */
@@ -81,7 +82,9 @@ function chooseHeader(path: string, grids: Grid[], columns: Columns): Header {
   assertDecoded(path, header.texts, header.rowIndex);
   if (header.missingFields.length > 0) {
     const names = header.missingFields
-      .map(field => columns[field]?.headers.slice(0, 2).join('" or "'))
+      .map(field =>
+        [...new Set(columns[field]?.headers.slice(0, 2))].join('" or "'),
+      )
       .join('"; "');
     throw new AdminError(
       `${path}, row ${header.rowIndex + 1}: The header lacks a required column: "${names}". The command write-templates shows the columns.`,

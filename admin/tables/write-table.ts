@@ -1,5 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
-import writeExcelFile from 'write-excel-file/node';
+import writeExcelFile from 'write-excel-file/universal';
 
 export type OutputCell = string | number | null;
 
@@ -21,10 +21,10 @@ export function formatCsv({ headers, rows }: OutputTable): string {
 }
 
 /** Unlike CSV, a workbook keeps the leading zeros of a personnel number when it is opened. */
-export function formatWorkbook(
+export async function formatWorkbook(
   tables: readonly OutputTable[],
 ): Promise<Buffer> {
-  return writeExcelFile(
+  const blob = await writeExcelFile(
     tables.map(({ name, headers, rows }) => ({
       sheet: name,
       stickyRowsCount: 1,
@@ -36,5 +36,6 @@ export function formatWorkbook(
         ...rows,
       ],
     })),
-  ).toBuffer();
+  ).toBlob();
+  return Buffer.from(await blob.arrayBuffer());
 }
