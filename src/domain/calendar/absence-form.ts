@@ -1,6 +1,11 @@
 import { z } from 'zod';
-import { type Absence, absenceTypeSchema } from '../schemas/absence';
+import {
+  type Absence,
+  type AbsenceType,
+  absenceTypeSchema,
+} from '../schemas/absence';
 import { dateSchema, MAX_NOTE_LENGTH } from '../schemas/primitives';
+import { addDays, type DateRange } from '../time/calendar-date';
 import {
   findOverlappingAbsence,
   findRangeError,
@@ -30,6 +35,12 @@ export interface AbsenceContext {
   otherAbsences: readonly Absence[];
   /** `false` for the office, which may record any start date. */
   hasStartLimit: boolean;
+}
+
+/** Today for a sick note, else tomorrow. */
+export function getDefaultRange(type: AbsenceType, today: string): DateRange {
+  const date = type === 'sick' ? today : addDays(today, 1);
+  return { from: date, to: date };
 }
 
 function findStartError(

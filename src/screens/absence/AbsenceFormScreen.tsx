@@ -1,4 +1,3 @@
-import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,19 +6,22 @@ import { DateField } from '../../components/form/DateField';
 import { DiscardSheet } from '../../components/form/DiscardSheet';
 import { PickerField } from '../../components/form/PickerField';
 import { TextField } from '../../components/form/TextField';
-import { IconButton } from '../../components/IconButton';
 import { PhotoField } from '../../components/media/PhotoField';
 import { Screen } from '../../components/Screen';
 import {
   absenceErrorSchema,
   type AbsenceValues,
+  getDefaultRange,
 } from '../../domain/calendar/absence-form';
 import {
   findRangeError,
   MAX_SICK_NOTE_BACKDATING_DAYS,
 } from '../../domain/calendar/absence-request';
 import { getUserPhotoKey } from '../../domain/media-keys';
-import { absenceTypeSchema } from '../../domain/schemas/absence';
+import {
+  type AbsenceType,
+  absenceTypeSchema,
+} from '../../domain/schemas/absence';
 import { MAX_NOTE_LENGTH } from '../../domain/schemas/primitives';
 import type { DateRange } from '../../domain/time/calendar-date';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -87,17 +89,25 @@ export function AbsenceFormScreen({
     changeField('to', range.to);
   }
 
+  function changeType(nextType: AbsenceType): void {
+    const defaultRange = getDefaultRange(type, today);
+    if (from === defaultRange.from && to === defaultRange.to) {
+      changeRange(getDefaultRange(nextType, today));
+    }
+    changeField('type', nextType);
+  }
+
   async function submitAbsence(values: AbsenceValues): Promise<void> {
     const photoKey = isOwnSickNote ? photoDraft.photoKeys[0] : undefined;
     if (!(await saveAbsence(values, photoKey))) {
       return;
     }
-    showToast(t('timesheet.form.saved'));
     discardGuard.allowLeaving();
     if (isOwn) {
-      // Replaces this screen if the list is not below it.
+      // The list shows whether the request is sent. It replaces this screen if it is not below it.
       navigation.popTo('Absences', { type: listType });
     } else {
+      showToast(t('timesheet.form.saved'));
       navigation.goBack();
     }
   }
@@ -108,9 +118,9 @@ export function AbsenceFormScreen({
       subtitle={employee.otherName}
       headerAction={
         isOwnSickNote && (
-          <IconButton
-            icon={History}
-            label={t('absence.sickNotes')}
+          <Button
+            size="medium"
+            label={t('absence.history')}
             variant="surface"
             onPress={() => navigation.popTo('Absences', { type: 'sick' })}
           />
@@ -137,10 +147,11 @@ export function AbsenceFormScreen({
         icon={ABSENCE_APPEARANCES[type].icon}
         options={typeOptions}
         value={type}
-        onChange={value => changeField('type', value)}
+        onChange={changeType}
       />
       {!isSick && (
         <RangeCalendar
+          userId={employee.userId}
           range={{ from, to }}
           minimumDate={isOwn ? today : undefined}
           onChange={changeRange}

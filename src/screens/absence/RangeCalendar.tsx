@@ -7,13 +7,21 @@ import { Card } from '../../components/Card';
 import { MAX_GRID_FONT_SCALE, MonthGrid } from '../../components/MonthGrid';
 import { PeriodSwitcher } from '../../components/PeriodSwitcher';
 import {
+  type CalendarDay,
+  listCalendarDays,
+} from '../../domain/calendar/absence-days';
+import {
   addMonths,
   type DateRange,
   getMonth,
+  getMonthRange,
   isDateInRange,
 } from '../../domain/time/calendar-date';
 import { useFormats } from '../../hooks/useFormats';
 import { useTheme } from '../../hooks/useTheme';
+import { useWorkCalendar } from '../../hooks/useWorkCalendar';
+import { getHolidayName } from '../../i18n/holiday-name';
+import type { ColorName } from '../../themes/colors';
 import {
   DISABLED_OPACITY,
   radius,
@@ -22,13 +30,23 @@ import {
 } from '../../themes/tokens';
 
 interface RangeCalendarProps {
+  userId: string;
   range: DateRange;
   minimumDate?: string;
   onChange(range: DateRange): void;
 }
 
+/** Sets apart the days that use no vacation. */
+function getDayColor(day: CalendarDay | undefined): ColorName {
+  if (day?.holiday) {
+    return 'special';
+  }
+  return day?.isWorkWeekday === false ? 'textMuted' : 'text';
+}
+
 /** The first tap selects one day, and a tap on a later day extends the range to it. */
 export function RangeCalendar({
+  userId,
   range,
   minimumDate,
   onChange,
@@ -38,6 +56,10 @@ export function RangeCalendar({
   const { formatLongDate, formatMonthTitle } = useFormats();
   const [month, setMonth] = useState(getMonth(range.from));
   const [isSelectingEnd, setIsSelectingEnd] = useState(false);
+  const { calendar } = useWorkCalendar(userId);
+  const days = calendar
+    ? listCalendarDays(calendar, [], getMonthRange(month))
+    : [];
 
   function selectDate(date: string): void {
     const isEnd = isSelectingEnd && date >= range.from;
@@ -46,25 +68,30 @@ export function RangeCalendar({
   }
 
   function renderDay(date: string): ReactElement {
+    const day = days.find(candidate => candidate.date === date);
+    const holidayName = day?.holiday && getHolidayName(day.holiday, t);
     const isSelected = isDateInRange(date, range);
     const isBoundary = date === range.from || date === range.to;
     const isDisabled = minimumDate !== undefined && date < minimumDate;
     return (
       <AppPressable
-        aria-label={formatLongDate(date)}
+        aria-label={[formatLongDate(date), holidayName]
+          .filter(Boolean)
+          .join(', ')}
         aria-selected={isSelected}
         disabled={isDisabled}
         onPress={() => selectDate(date)}
         style={[
           styles.day,
           isSelected && { backgroundColor: colors.primaryContainer },
+          day?.holiday && { backgroundColor: colors.specialContainer },
           isBoundary && { backgroundColor: colors.primary },
           isDisabled && styles.disabledDay,
         ]}
       >
         <AppText
-          weight={isSelected ? 'bold' : 'regular'}
-          color={isBoundary ? 'onPrimary' : 'text'}
+          weight={isSelected ? 'bold' : 'medium'}
+          color={isBoundary ? 'onPrimary' : getDayColor(day)}
           maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
         >
           {Number(date.slice(-2))}

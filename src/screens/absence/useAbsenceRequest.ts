@@ -6,9 +6,10 @@ import {
   type AbsenceContext,
   type AbsenceValues,
   createAbsenceSchema,
+  getDefaultRange,
 } from '../../domain/calendar/absence-form';
 import type { AbsenceType } from '../../domain/schemas/absence';
-import { addDays, getYear } from '../../domain/time/calendar-date';
+import { getYear } from '../../domain/time/calendar-date';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCallFunction } from '../../hooks/useCallFunction';
 import type { ScreenEmployee } from '../../hooks/useEmployee';
@@ -37,7 +38,7 @@ export function useAbsenceRequest(
   const { call: recordAbsence } = useCallFunction('recordAbsence');
   // One id for the life of the form, so that a repeated send makes one absence.
   const [absenceId] = useState(() => createUuid());
-  const firstDate = addDays(useToday(), initialType === 'sick' ? 0 : 1);
+  const today = useToday();
 
   function getContext(): AbsenceContext {
     const absences = selectDocumentsById(store.getState(), 'absences');
@@ -53,8 +54,7 @@ export function useAbsenceRequest(
   const form = useForm<AbsenceValues>({
     defaultValues: {
       type: initialType,
-      from: firstDate,
-      to: firstDate,
+      ...getDefaultRange(initialType, today),
       note: '',
     },
     resolver: zodResolver(createAbsenceSchema(getContext)),

@@ -1,5 +1,5 @@
 import Building2 from 'lucide-react-native/icons/building-2';
-import Replace from 'lucide-react-native/icons/replace';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -130,7 +130,7 @@ export function ManualEntryForm({
     >
       {sourceEntry && (
         <Notice
-          icon={Replace}
+          icon={Pencil}
           message={t('timesheet.form.replaces', {
             times: formatEntryTimes(sourceEntry, formats, t),
           })}

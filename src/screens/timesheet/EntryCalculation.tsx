@@ -70,6 +70,10 @@ export function EntryCalculation({
       minutes: netMinutes - (countedMinutes ?? netMinutes),
     },
   ].filter(({ minutes }) => minutes > 0);
+  const uncountedKey =
+    entry.status === 'pending_approval'
+      ? 'timesheet.entry.notCountedYet'
+      : 'timesheet.entry.notCounted';
 
   return (
     <View style={styles.lines}>
@@ -83,9 +87,7 @@ export function EntryCalculation({
       <Line
         isTotal
         label={t(
-          countedMinutes === undefined
-            ? 'timesheet.entry.notCounted'
-            : 'timesheet.entry.net',
+          countedMinutes === undefined ? uncountedKey : 'timesheet.entry.net',
         )}
         minutes={countedMinutes ?? netMinutes}
       />

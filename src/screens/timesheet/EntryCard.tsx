@@ -8,7 +8,6 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import { SyncBadge } from '../../components/work/SyncBadge';
 import type { TimeEntry } from '../../domain/schemas/time-entry';
 import {
   findCorrection,
@@ -28,9 +27,9 @@ import { selectIsLocationMissing } from '../../redux/clock/clock-selectors';
 import { spacing } from '../../themes/tokens';
 import { CorrectButton } from './CorrectButton';
 import { DecisionNote } from './DecisionNote';
+import { EntryBadges } from './EntryBadges';
 import { EntryCalculation } from './EntryCalculation';
 import { formatEntryTimes } from './timesheet-texts';
-import { TimeStateBadge } from './TimeStateBadge';
 
 interface EntryCardProps {
   entry: TimeEntry;
@@ -71,11 +70,10 @@ export function EntryCard({
         {site && <AppText color="textMuted">{site.name}</AppText>}
       </View>
       <View style={styles.badges}>
-        <TimeStateBadge state={entryState} />
+        <EntryBadges entryId={entry.id} entryState={entryState} hasDoneBadge />
         {isLocationMissing && (
           <Badge icon={MapPinOff} label={t('timesheet.noLocation')} />
         )}
-        <SyncBadge collection="timeEntries" id={entry.id} />
       </View>
       {hasNetTime && (
         <EntryCalculation entry={entry} countedMinutes={countedMinutes} />

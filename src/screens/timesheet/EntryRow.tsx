@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SyncBadge } from '../../components/work/SyncBadge';
 import type { TimeEntry } from '../../domain/schemas/time-entry';
 import { getEntryState } from '../../domain/working-time/entry-state';
 import { calculateWorkingTime } from '../../domain/working-time/net-time';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormats } from '../../hooks/useFormats';
 import { selectIsLocationMissing } from '../../redux/clock/clock-selectors';
+import { EntryBadges } from './EntryBadges';
 import { TimeRow } from './TimeRow';
 import { formatEntryTimes } from './timesheet-texts';
 
@@ -50,7 +50,7 @@ export function EntryRow({
       state={entryState}
       notes={notes}
       minutes={hasMinutes && hasNetTime ? netMinutes : undefined}
-      extraBadge={<SyncBadge collection="timeEntries" id={entry.id} />}
+      badges={<EntryBadges entryId={entry.id} entryState={entryState} />}
       onPress={() =>
         navigation.navigate('TimesheetDay', {
           date: entry.date,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Shift } from '../../domain/schemas/shift';
 import { useFormats } from '../../hooks/useFormats';
 import { TimeRow } from './TimeRow';
+import { TimeStateBadge } from './TimeStateBadge';
 
 /** Opens the manual form, filled in from the plan. */
 export function MissingShiftRow({ shift }: { shift: Shift }): ReactElement {
@@ -14,6 +15,7 @@ export function MissingShiftRow({ shift }: { shift: Shift }): ReactElement {
       times={formatTimeRange(shift)}
       siteId={shift.siteId}
       state="missing"
+      badges={<TimeStateBadge state="missing" />}
       onPress={() =>
         navigation.navigate('ManualEntry', {
           shiftId: shift.id,

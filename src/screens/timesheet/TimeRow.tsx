@@ -9,17 +9,17 @@ import { useFormats } from '../../hooks/useFormats';
 import { useDocument } from '../../hooks/useQuery';
 import { CONTROL_HEIGHT, spacing } from '../../themes/tokens';
 import type { TimeState } from './entry-appearance';
-import { TimeStateBadge } from './TimeStateBadge';
 
 interface TimeRowProps {
   /** Omitted where the surrounding card names the date. */
   date?: string;
   times: string;
   siteId: string | null;
+  /** Read by screen readers in place of `badges`. */
   state: TimeState;
   notes?: readonly string[];
   minutes?: number;
-  extraBadge?: ReactNode;
+  badges: ReactNode;
   onPress(): void;
 }
 
@@ -31,7 +31,7 @@ export function TimeRow({
   state,
   notes = [],
   minutes,
-  extraBadge,
+  badges,
   onPress,
 }: TimeRowProps): ReactElement {
   const { t } = useTranslation();
@@ -59,10 +59,7 @@ export function TimeRow({
             {detail}
           </AppText>
         ))}
-        <View style={styles.badges}>
-          {state !== 'done' && <TimeStateBadge state={state} />}
-          {extraBadge}
-        </View>
+        <View style={styles.badges}>{badges} </View>
       </View>
       {minutes !== undefined && (
         <AppText weight="medium" color="textMuted" style={styles.minutes}>

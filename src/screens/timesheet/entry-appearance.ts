@@ -1,7 +1,7 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import Replace from 'lucide-react-native/icons/replace';
 import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
@@ -23,5 +23,5 @@ export const TIME_STATE_APPEARANCES: Record<
   pending_approval: { icon: Hourglass, tone: 'warning' },
   approved: { icon: Check, tone: 'primary' },
   rejected: { icon: X, tone: 'danger' },
-  replaced: { icon: Replace, tone: 'neutral' },
+  replaced: { icon: ArrowRightLeft, tone: 'neutral' },
 };
