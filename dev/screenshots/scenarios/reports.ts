@@ -1,6 +1,8 @@
 import { SITES } from '../../demo/content/sites';
 import type { ScenarioContext } from '../scenario';
 
+const MEDIA_URL_PATTERN = /\/media\b/;
+
 async function captureDamageForm({
   app,
   t,
@@ -70,7 +72,18 @@ async function captureReportList({
   await app.pressText(t('me.reports'));
   await app.waitForText(t('sync.states.local'));
   await capture('list-offline');
+
+  await app.page.route(MEDIA_URL_PATTERN, route =>
+    route.request().method() === 'PUT'
+      ? route.fulfill({ status: 413 })
+      : route.continue(),
+  );
   await app.goOnline();
+  await app.pressText(t('sync.states.failed'));
+  await capture('upload-refused');
+  await app.page.unroute(MEDIA_URL_PATTERN);
+  await app.page.getByRole('button', { name: t('common.retry') }).click();
+  await app.pressButton(t('common.back'));
   await app.waitForText(t('reports.statuses.resolved'));
   await app.getByText(t('sync.states.local')).waitFor({ state: 'hidden' });
   await capture('list');

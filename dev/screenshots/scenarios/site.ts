@@ -3,6 +3,8 @@ import type { PreviewPage } from '../../playwright/preview-page';
 import type { ScenarioContext } from '../scenario';
 
 const END_OF_LIST = 10_000;
+/** Moves the head of the second room above the screen. */
+const KITCHEN_SCROLL_DISTANCE = 400;
 
 async function tickTasks(app: PreviewPage, titles: string[]): Promise<void> {
   for (const title of titles) {
@@ -49,6 +51,16 @@ export async function runScenario({
   ]);
   await app.scrollBy(-END_OF_LIST);
   await capture('running');
+  await app.scrollBy(KITCHEN_SCROLL_DISTANCE);
+  await tickTasks(app, [
+    'Kühlschrank innen auswischen',
+    'Abfall leeren',
+    'Boden nass wischen',
+  ]);
+  await app.page
+    .getByRole('checkbox', { name: 'Abfall leeren', checked: true })
+    .waitFor({ state: 'hidden' });
+  await capture('room-folded');
 
   const { companyId } = await getDemoCompany();
   const sites = await firestore

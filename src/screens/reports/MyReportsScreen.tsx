@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { AppRefreshControl } from '../../components/AppRefreshControl';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadState } from '../../components/LoadState';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import type { Report } from '../../domain/schemas/report';
 import { useAccount } from '../../hooks/useAccount';
@@ -53,6 +55,25 @@ export function MyReportsScreen({
       </Screen>
     );
   }
+
+  const footer =
+    status === 'offline' ? (
+      <Notice
+        tone="neutral"
+        icon={CloudOff}
+        message={t('reports.list.partial')}
+      />
+    ) : (
+      <LoadState status={status} size="compact" onRetry={refresh.onRefresh}>
+        {reports.length === limit && (
+          <Button
+            variant="text"
+            label={t('reports.list.showOlder')}
+            onPress={() => setLimit(limit + PAGE_SIZE)}
+          />
+        )}
+      </LoadState>
+    );
   return (
     <Screen title={t('reports.list.title')} scrollable={false} padded={false}>
       <FlashList
@@ -61,17 +82,7 @@ export function MyReportsScreen({
         renderItem={renderReport}
         // A new report must appear at the top, not above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
-        ListFooterComponent={
-          <LoadState status={status} size="compact" onRetry={refresh.onRefresh}>
-            {reports.length === limit && (
-              <Button
-                variant="text"
-                label={t('reports.list.showOlder')}
-                onPress={() => setLimit(limit + PAGE_SIZE)}
-              />
-            )}
-          </LoadState>
-        }
+        ListFooterComponent={footer}
         refreshControl={<AppRefreshControl {...refresh} />}
         contentContainerStyle={styles.content}
       />

@@ -15,7 +15,7 @@ export function OfficeReply({
   }
   return (
     <Notice
-      tone="neutral"
+      tone="info"
       icon={MessageSquareText}
       title={report.decidedByName ?? t('common.tabs.office')}
       message={report.officeComment}

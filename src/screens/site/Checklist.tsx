@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppRefreshControl } from '../../components/AppRefreshControl';
@@ -36,36 +36,33 @@ export function Checklist({
 
   /** Without this, collapsing a room that begins above the screen would move the next room out of view. */
   function revealRoom(roomId: string): void {
-    const index = rows.findIndex(
-      row => row.type === 'room' && row.room.id === roomId,
-    );
-    const firstVisibleRow = rows[list.current?.getFirstVisibleIndex() ?? 0];
-    const room = rooms.find(({ id }) => id === roomId);
-    if (
-      firstVisibleRow?.type === 'task' &&
-      room?.tasks.includes(firstVisibleRow.task)
-    ) {
+    const topRow = rows[list.current?.getFirstVisibleIndex() ?? 0];
+    if (topRow?.type === 'task' && topRow.room.id === roomId) {
+      const index = rows.findIndex(row => row.room.id === roomId);
       void list.current?.scrollToIndex({ index, animated: false });
     }
   }
 
-  function renderRow({ item }: { item: ChecklistRow }): ReactElement {
-    return item.type === 'room' ? (
-      <RoomRow
-        shift={shift}
-        room={item.room}
-        isExpanded={item.isExpanded}
-        onPress={() => toggleRoom(item.room.id)}
-      />
-    ) : (
-      <TaskRow
-        shift={shift}
-        task={item.task}
-        isLastInRoom={item.isLastInRoom}
-        isReadOnly={isReadOnly}
-      />
-    );
-  }
+  // FlashList renders every mounted row again when `renderItem` changes.
+  const renderRow = useCallback(
+    ({ item }: { item: ChecklistRow }): ReactElement =>
+      item.type === 'room' ? (
+        <RoomRow
+          shift={shift}
+          room={item.room}
+          isExpanded={item.isExpanded}
+          onPress={() => toggleRoom(item.room.id)}
+        />
+      ) : (
+        <TaskRow
+          shift={shift}
+          task={item.task}
+          isLastInRoom={item.task === item.room.tasks.at(-1)}
+          isReadOnly={isReadOnly}
+        />
+      ),
+    [isReadOnly, shift, toggleRoom],
+  );
 
   return (
     <FlashList

@@ -2,14 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
+import { WrapRow } from '../../components/WrapRow';
 import type { Shift } from '../../domain/schemas/shift';
 import { useShiftProgress } from '../../hooks/useShiftProgress';
-import { spacing } from '../../themes/tokens';
 
 interface ProgressCardProps {
   shift: Shift;
@@ -32,7 +31,7 @@ export function ProgressCard({
 
   return (
     <Card>
-      <View style={styles.row}>
+      <WrapRow spread>
         <AppText weight="bold">{label}</AppText>
         {doneCount === taskCount && (
           <Badge tone="primary" icon={Check} label={t('site.allDone')} />
@@ -46,20 +45,10 @@ export function ProgressCard({
             })}
           />
         )}
-      </View>
+      </WrapRow>
       {hasProgress && (
         <ProgressBar value={doneCount} maximum={taskCount} label={label} />
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-});

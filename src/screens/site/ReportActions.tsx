@@ -4,25 +4,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { REPORT_KIND_APPEARANCES } from '../../components/report-appearance';
-import type { Report } from '../../domain/schemas/report';
 import type { Shift } from '../../domain/schemas/shift';
 import { CARD_GAP } from '../../themes/tokens';
 import type { StackParamList } from '../routes';
 import { ActionTile } from './ActionTile';
+import { useShiftReports } from './useShiftReports';
 
 const SPECIAL_CLEANING_KINDS = ['before', 'after'] as const;
 
-interface ReportActionsProps {
-  shift: Shift;
-  reports: readonly Report[];
-}
-
-export function ReportActions({
-  shift,
-  reports,
-}: ReportActionsProps): ReactElement {
+export function ReportActions({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const reports = useShiftReports(shift.id);
 
   function openForm(kind: StackParamList['ReportForm']['kind']): void {
     navigation.navigate('ReportForm', {

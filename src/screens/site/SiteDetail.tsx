@@ -14,14 +14,11 @@ import { hasShiftEnded, isCancelled } from '../../domain/calendar/shift-plan';
 import { listChecklistRooms, listTasks } from '../../domain/checklist';
 import type { Shift } from '../../domain/schemas/shift';
 import type { Site } from '../../domain/schemas/site';
-import { useAccount } from '../../hooks/useAccount';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useFormats } from '../../hooks/useFormats';
-import { useQuery } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useToday';
 import { selectRunningEntry } from '../../redux/clock/clock-selectors';
-import { getShiftReportsQuery } from '../../redux/reports/report-queries';
 import { CARD_GAP, spacing } from '../../themes/tokens';
 import { Checklist } from './Checklist';
 import { ProgressCard } from './ProgressCard';
@@ -46,9 +43,7 @@ export function SiteDetail({
     state => selectRunningEntry(state)?.shiftId === shift.id,
   );
   const hasEnded = useClockValue(now => hasShiftEnded(shift, now));
-  const { documents: reports } = useQuery(
-    getShiftReportsQuery(useAccount(), shift.id),
-  );
+
   const rooms = useMemo(
     () => listChecklistRooms(site, shift.date),
     [shift.date, site],
@@ -72,6 +67,9 @@ export function SiteDetail({
         </Card>
       )}
       <ImportantNote shift={shift} />
+      {isReadOnly && rooms.length > 0 && !hasEnded && !isCancelled(shift) && (
+        <Notice tone="neutral" icon={Eye} message={t('site.readOnly')} />
+      )}
       {rooms.length > 0 && (
         <ProgressCard
           shift={shift}
@@ -79,10 +77,7 @@ export function SiteDetail({
           isReadOnly={isReadOnly}
         />
       )}
-      {!isReadOnly && <ReportActions shift={shift} reports={reports} />}
-      {isReadOnly && rooms.length > 0 && !hasEnded && !isCancelled(shift) && (
-        <Notice tone="neutral" icon={Eye} message={t('site.readOnly')} />
-      )}
+      {!isReadOnly && <ReportActions shift={shift} />}
     </View>
   );
 
@@ -99,7 +94,7 @@ export function SiteDetail({
         rooms={rooms}
         isReadOnly={isReadOnly}
         header={header}
-        footer={<SiteFooter reports={reports} />}
+        footer={<SiteFooter shiftId={shift.id} />}
       />
     </Screen>
   );

@@ -6,20 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
-import type { Report } from '../../domain/schemas/report';
 import { CARD_GAP } from '../../themes/tokens';
 import { ReportCard } from '../reports/ReportCard';
+import { useShiftReports } from './useShiftReports';
 
-export function SiteFooter({
-  reports,
-}: {
-  reports: readonly Report[];
-}): ReactElement {
+export function SiteFooter({ shiftId }: { shiftId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sortedReports = [...reports].sort(
-    (left, right) => right.takenAt - left.takenAt,
-  );
+  const reports = useShiftReports(shiftId);
 
   return (
     <View style={styles.footer}>
@@ -33,7 +27,7 @@ export function SiteFooter({
         />
       </ListGroup>
       {reports.length > 0 && <SectionTitle title={t('site.shiftReports')} />}
-      {sortedReports.map(report => (
+      {reports.map(report => (
         <ReportCard key={report.id} report={report} />
       ))}
     </View>

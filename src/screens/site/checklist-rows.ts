@@ -2,7 +2,7 @@ import type { Room, Task } from '../../domain/schemas/site';
 
 export type ChecklistRow =
   | { type: 'room'; key: string; room: Room; isExpanded: boolean }
-  | { type: 'task'; key: string; task: Task; isLastInRoom: boolean };
+  | { type: 'task'; key: string; room: Room; task: Task };
 
 /** Flattens `rooms`, so that the list virtualises single tasks and a long room costs no more than a short one. */
 export function listChecklistRows(
@@ -14,11 +14,11 @@ export function listChecklistRows(
     const tasks = isExpanded ? room.tasks : [];
     return [
       { type: 'room', key: `room/${room.id}`, room, isExpanded },
-      ...tasks.map((task, index): ChecklistRow => ({
+      ...tasks.map((task): ChecklistRow => ({
         type: 'task',
         key: `task/${task.id}`,
+        room,
         task,
-        isLastInRoom: index === tasks.length - 1,
       })),
     ];
   });

@@ -1,4 +1,10 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+} from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Shift } from '../../domain/schemas/shift';
 import type { Room } from '../../domain/schemas/site';
@@ -58,13 +64,12 @@ export function useChecklistRows(
     return () => clearTimeout(timer);
   }, [finishedRoomIds, previousFinishedRoomIds]);
 
-  function toggleRoom(roomId: string): void {
-    const roomIds = new Set(collapsedRoomIds);
-    if (!roomIds.delete(roomId)) {
-      roomIds.add(roomId);
-    }
-    setCollapsedRoomIds(roomIds);
-  }
+  const toggleRoom = useCallback((roomId: string) => {
+    setCollapsedRoomIds(previousRoomIds => {
+      const roomIds = new Set(previousRoomIds);
+      return roomIds.delete(roomId) ? roomIds : roomIds.add(roomId);
+    });
+  }, []);
 
   const rows = useMemo(
     () => listChecklistRows(rooms, roomId => !collapsedRoomIds.has(roomId)),

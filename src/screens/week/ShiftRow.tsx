@@ -6,6 +6,7 @@ import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { ShiftBadge } from '../../components/work/ShiftBadge';
+import { WrapRow } from '../../components/WrapRow';
 import { isCancelled } from '../../domain/calendar/shift-plan';
 import type { Shift } from '../../domain/schemas/shift';
 import { useFormats } from '../../hooks/useFormats';
@@ -45,8 +46,9 @@ export function ShiftRow({
         >
           {formatTimeRange(shift)}
         </AppText>
-        <ShiftBadge shift={shift} />
-        {workedMinutes !== undefined && (
+        {workedMinutes === undefined ? (
+          <ShiftBadge shift={shift} />
+        ) : (
           <Badge
             tone="primary"
             icon={Check}
@@ -63,6 +65,11 @@ export function ShiftRow({
             {site.address}
           </AppText>
         </>
+      )}
+      {workedMinutes !== undefined && (
+        <WrapRow>
+          <ShiftBadge shift={shift} />
+        </WrapRow>
       )}
     </AppPressable>
   );

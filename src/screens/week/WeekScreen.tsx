@@ -8,6 +8,7 @@ import {
   View,
 } from 'react-native';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { LoadState } from '../../components/LoadState';
 import { PeriodSwitcher } from '../../components/PeriodSwitcher';
 import { Screen } from '../../components/Screen';
@@ -17,6 +18,7 @@ import {
   addDays,
   getIsoWeekNumber,
   getWeekRange,
+  getYear,
 } from '../../domain/time/calendar-date';
 import { useFormats } from '../../hooks/useFormats';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -27,7 +29,7 @@ import { useWeekPlan } from './useWeekPlan';
 
 export function WeekScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatDateRange, formatHours } = useFormats();
+  const { formatDateRange, formatDayAndMonth, formatHours } = useFormats();
   const { height: windowHeight } = useWindowDimensions();
   const refresh = useRefresh();
   const today = useToday();
@@ -41,6 +43,13 @@ export function WeekScreen(): ReactElement {
     today,
   );
   const number = getIsoWeekNumber(week.from);
+  const isEmpty =
+    shifts.length === 0 && days.every(day => day.absenceType === null);
+  // With both years, the week of New Year would not fit between the arrows.
+  const title =
+    getYear(week.from) === getYear(week.to)
+      ? formatDateRange(week)
+      : `${formatDayAndMonth(week.from)} – ${formatDayAndMonth(week.to)}`;
 
   function showWeek(monday: string): void {
     setSelectedMonday(monday === currentMonday ? null : monday);
@@ -70,7 +79,7 @@ export function WeekScreen(): ReactElement {
       />
       <PeriodSwitcher
         period="week"
-        title={formatDateRange(week)}
+        title={title}
         subtitle={
           status === 'loaded'
             ? t('week.summary', {
@@ -88,22 +97,30 @@ export function WeekScreen(): ReactElement {
   return (
     <Screen header={header} scrollViewRef={scrollView} {...refresh}>
       <LoadState status={status} onRetry={refresh.onRefresh}>
-        {days.map(day => (
-          <DayRow
-            key={day.date}
-            day={day}
-            isToday={day.date === today}
-            hasPlan={shifts.length > 0}
-            shifts={shifts.filter(shift => shift.date === day.date)}
-            workedMinutesByShift={workedMinutesByShift}
-            onLayout={day.date === today ? revealToday : undefined}
+        {isEmpty ? (
+          <EmptyState
+            illustration="calendar"
+            title={t('week.unplanned')}
+            message={t('week.emptyMessage')}
           />
-        ))}
+        ) : (
+          days.map(day => (
+            <DayRow
+              key={day.date}
+              day={day}
+              isToday={day.date === today}
+              hasPlan={shifts.length > 0}
+              shifts={shifts.filter(shift => shift.date === day.date)}
+              workedMinutesByShift={workedMinutesByShift}
+              onLayout={day.date === today ? revealToday : undefined}
+            />
+          ))
+        )}
       </LoadState>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs },
+  header: { gap: spacing.sm },
 });
