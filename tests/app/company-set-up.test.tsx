@@ -17,6 +17,9 @@ import {
 import { getInstantToday, getToday } from '../support/factories';
 import { launchSignedInApp, openTab, pressButton } from '../support/flows';
 
+// Five runs of the command line come on top of a whole shift in the app.
+jest.setTimeout(360_000);
+
 test('a company set up from spreadsheets exports the total that its employee sees in the app', async () => {
   const companyCode = randomUUID();
   const today = getToday();
