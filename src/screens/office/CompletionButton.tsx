@@ -35,7 +35,7 @@ export function CompletionButton<Name extends CallableName>({
       size="medium"
       disabled={!isOnline}
       loading={isPending}
-      onPress={() => void completeRecord()}
+      onPress={completeRecord}
     />
   );
 }

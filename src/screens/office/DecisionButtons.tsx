@@ -51,7 +51,7 @@ export function DecisionButtons({
           size="medium"
           disabled={!isOnline}
           loading={isPending}
-          onPress={() => void decideRecord({ decision: 'approved' })}
+          onPress={() => decideRecord({ decision: 'approved' })}
           style={styles.button}
         />
       </View>

@@ -84,7 +84,7 @@ export function DecisionSheet({
             variant={isRejection ? 'danger' : 'primary'}
             disabled={isObsolete}
             loading={isSubmitting}
-            onPress={() => void submitDecision()}
+            onPress={submitDecision}
           />
         </ButtonRow>
       }

@@ -16,8 +16,16 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { getOfficeThreadId } from '../../domain/schemas/chat';
 import type { User } from '../../domain/schemas/user';
+import { getMonth, getYear } from '../../domain/time/calendar-date';
+import { useEmployee } from '../../hooks/useEmployee';
+import { useFormats } from '../../hooks/useFormats';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useDocument } from '../../hooks/useQuery';
 import { useRefresh } from '../../hooks/useRefresh';
+import { useTimesheet } from '../../hooks/useTimesheet';
+import { useToday } from '../../hooks/useToday';
+import { useVacationBalance } from '../../hooks/useVacationBalance';
+import { getBalanceTexts } from '../absence/balance-texts';
 import type { StackScreenProps } from '../routes';
 import { ContractFacts } from './ContractFacts';
 import { OwnRecordGuard } from './OwnRecordGuard';
@@ -25,7 +33,14 @@ import { OwnRecordGuard } from './OwnRecordGuard';
 function EmployeeDetails({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const language = useLanguage();
+  const { formatHours, formatMonthName } = useFormats();
   const userId = user.id;
+  const employee = useEmployee(userId);
+  const month = getMonth(useToday());
+  const { timesheet } = useTimesheet(employee, month);
+  const balance = useVacationBalance(employee, getYear(month));
+  const balanceTexts = balance && getBalanceTexts(balance, t, language);
 
   return (
     <>
@@ -41,9 +56,11 @@ function EmployeeDetails({ user }: { user: User }): ReactNode {
           icon={Clock}
           tone="primary"
           title={t('timesheet.title')}
+          subtitle={formatMonthName(month)}
+          value={timesheet ? formatHours(timesheet.netMinutes) : undefined}
           onPress={() => navigation.navigate('Timesheet', { userId })}
         />
-        {user.role === 'employee' && (
+        {!employee.isOwn && (
           <ListRow
             icon={MessageCircle}
             tone="primary"
@@ -77,6 +94,11 @@ function EmployeeDetails({ user }: { user: User }): ReactNode {
             icon={TreePalm}
             tone="info"
             title={t('absence.titles.vacation')}
+            subtitle={
+              balanceTexts
+                ? `${balanceTexts.value} ${balanceTexts.caption}`
+                : undefined
+            }
             onPress={() =>
               navigation.navigate('AbsenceForm', { type: 'vacation', userId })
             }
