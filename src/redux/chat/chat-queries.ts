@@ -1,4 +1,5 @@
 import type { DocumentQuery, ListQueryOf } from '../../domain/query';
+import type { Message } from '../../domain/schemas/chat';
 import { getReadReceiptId } from '../../domain/schemas/read-receipt';
 import type { Identity } from '../../domain/schemas/user';
 
@@ -50,6 +51,25 @@ export function getMessagesQuery(
     where: [['companyId', '==', companyId]],
     orderBy: ['receivedAt', 'desc'],
     limit,
+  };
+}
+
+/** Finds the stored copy of `message`. A `DocumentQuery` cannot address a subcollection. */
+export function getStoredMessageQuery({
+  companyId,
+  threadId,
+  senderId,
+  recordedAt,
+}: Message): ListQueryOf<'messages'> {
+  return {
+    collection: 'messages',
+    threadId,
+    where: [
+      ['companyId', '==', companyId],
+      ['senderId', '==', senderId],
+      ['recordedAt', '==', recordedAt],
+    ],
+    limit: MESSAGE_PAGE_SIZE,
   };
 }
 

@@ -1,6 +1,8 @@
 import { countUnreadMessages } from '../../domain/chat/unread-count';
 import type { ChatThread, Message } from '../../domain/schemas/chat';
 import { selectDocument, selectQueryStatus } from '../cache/cache-selectors';
+import { getRecordKey } from '../queue/queue-format';
+import { selectQueuedRecord } from '../queue/queue-selectors';
 import type { RootState } from '../types';
 import { getThreadReceiptQuery } from './chat-queries';
 
@@ -33,4 +35,16 @@ export function selectLatestQueuedMessage(
     )
     .at(-1);
   return selectDocument(state, 'messages', item?.write.record.id ?? null);
+}
+
+/** The messages that have left the queue, but whose `receivedAt` no snapshot has reported yet. */
+export function selectUnconfirmedMessages(
+  state: RootState,
+  messages: readonly Message[],
+): Message[] {
+  return messages.filter(
+    ({ id, receivedAt }) =>
+      receivedAt === null &&
+      !selectQueuedRecord(state, getRecordKey('messages', id)),
+  );
 }

@@ -1,12 +1,16 @@
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import type { Message } from '../../domain/schemas/chat';
 import { useAccount } from '../../hooks/useAccount';
-import { useQuery } from '../../hooks/useQuery';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useQuery, useSubscriptions } from '../../hooks/useQuery';
 import type { QueryStatus } from '../../redux/cache/cache-selectors';
 import {
   getMessagesQuery,
+  getStoredMessageQuery,
   MESSAGE_PAGE_SIZE,
 } from '../../redux/chat/chat-queries';
+import { selectUnconfirmedMessages } from '../../redux/chat/chat-selectors';
 
 export interface ThreadMessages {
   /** Newest first. */
@@ -26,6 +30,15 @@ export function useMessages(threadId: string): ThreadMessages {
     getMessagesQuery(companyId, threadId, limit),
   );
   const hasOlderMessages = messages.length === limit;
+
+  // A message delivered while the thread was closed can lie before the page, and would stay at the bottom.
+  const unconfirmedMessages = useAppSelector(
+    state => selectUnconfirmedMessages(state, messages),
+    shallowEqual,
+  );
+  useSubscriptions(
+    hasOlderMessages ? unconfirmedMessages.map(getStoredMessageQuery) : [],
+  );
 
   function loadOlderMessages(): void {
     if (hasOlderMessages) {
