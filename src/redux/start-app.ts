@@ -2,6 +2,7 @@ import type { Services } from '../services/services';
 import type { Unsubscribe } from '../services/unsubscribe';
 import { connectivityChanged } from './device/device-slice';
 import { startLiveTimer } from './live-timer/live-timer-sync';
+import { removeOrphanedPhotos } from './media/draft-photos';
 import { startReminders } from './reminders/reminder-sync';
 import { startAutoLock } from './session/auto-lock';
 import { startPreferenceSync } from './settings/preference-sync';
@@ -22,6 +23,7 @@ export async function reconnect(
 
 /** Starts everything that runs beside the screens. `store.ready` must have resolved. */
 export function startApp(store: AppStore, services: Services): Unsubscribe {
+  void removeOrphanedPhotos(services);
   const stopFunctions = [
     store.sender.start(),
     store.subscriptions.start(),

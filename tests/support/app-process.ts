@@ -49,7 +49,7 @@ export class AppProcess {
   }
 
   /** After `kill`, a call has no effect and never settles. */
-  private bindService<Service extends object>(service: Service): Service {
+  bindService<Service extends object>(service: Service): Service {
     return new Proxy(service, {
       get: (target, key) => {
         const member = Reflect.get(target, key);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { getFirestore, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 import { PROJECT_ID } from '../../dev/emulators';
 import {
   type CollectionName,
@@ -18,6 +18,29 @@ const adminApp = initializeApp({ projectId: PROJECT_ID }, 'test-support');
 export const firestore = getFirestore(adminApp);
 export const auth = getAuth(adminApp);
 
+const MAX_COMMIT_ATTEMPT_COUNT = 20;
+const CLOSED_STREAM_CODES: unknown[] = [
+  GrpcStatus.CANCELLED,
+  GrpcStatus.UNKNOWN,
+];
+
+/** The emulator fails a commit when it notifies a listener whose connection has just been closed. */
+async function commitWithRetry(commit: () => Promise<unknown>): Promise<void> {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      await commit();
+      return;
+    } catch (error: any) {
+      if (
+        !CLOSED_STREAM_CODES.includes(error.code) ||
+        attemptCount === MAX_COMMIT_ATTEMPT_COUNT
+      ) {
+        throw error;
+      }
+    }
+  }
+}
+
 /** Completes `fields` with a random id and the schema's defaults, validates them and stores the document. */
 export async function storeDocument<Name extends CollectionName>(
   collection: Name,
@@ -32,10 +55,12 @@ export async function storeDocument<Name extends CollectionName>(
     data.receivedAt = Timestamp.fromMillis(data.receivedAt);
   }
   const threadId = collection === 'messages' ? data.threadId : undefined;
-  await firestore
-    .collection(getCollectionPath(collection, threadId))
-    .doc(id)
-    .set(data);
+  await commitWithRetry(() =>
+    firestore
+      .collection(getCollectionPath(collection, threadId))
+      .doc(id)
+      .set(data),
+  );
   return document;
 }
 
@@ -44,7 +69,9 @@ export async function updateDocument<Name extends CollectionName>(
   id: string,
   fields: Partial<DocumentTypes[Name]>,
 ): Promise<void> {
-  await firestore.collection(collection).doc(id).update(fields);
+  await commitWithRetry(() =>
+    firestore.collection(collection).doc(id).update(fields),
+  );
 }
 
 function parseSnapshot<Name extends CollectionName>(

@@ -76,6 +76,8 @@ export type AmendedTimes = z.infer<typeof amendedTimesSchema>;
 export const timeEntrySchema = timeEntryRecordSchema.extend({
   ...deliveryFields,
   ...decisionFields,
+  /** The rules do not check the elements. A malformed one makes the times invalid, not the entry unreadable. */
+  breaks: z.array(breakSchema.catch({ start: 0, end: 0 })).default([]),
   /** Takes precedence over the recorded times, which stay as the owner sent them. */
   amendedTimes: defaultToNull(amendedTimesSchema),
   netMinutes: defaultToNull(z.int()),

@@ -49,7 +49,7 @@ export interface FirebaseClients {
 export function createFirebaseClients({
   options,
   persistence,
-  appName,
+  appName = 'glanzzeit',
   emulators,
 }: FirebaseSettings): FirebaseClients {
   const app = initializeApp(options, {
