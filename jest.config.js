@@ -44,6 +44,7 @@ module.exports = {
       displayName: 'unit',
       testMatch: [
         '<rootDir>/{src,admin,functions,dev,benchmarks}/**/*.test.{ts,tsx}',
+        '<rootDir>/tests/indexes/*.test.ts',
       ],
     },
     {

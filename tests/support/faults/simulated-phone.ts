@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setLogLevel } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import {
   EMULATORS,
@@ -28,6 +29,8 @@ const NO_VIEWS = {
 } as const;
 
 export function createEmulatorBackend(logger: Logger) {
+  // The SDK logs every refused write.
+  setLogLevel('silent');
   return createFirebaseBackend({
     options: FIREBASE_OPTIONS,
     persistence: inMemoryPersistence,
