@@ -1,6 +1,3 @@
-import Flag from 'lucide-react-native/icons/flag';
-import Thermometer from 'lucide-react-native/icons/thermometer';
-import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,12 +9,7 @@ import type { AbsenceType } from '../../domain/schemas/absence';
 import { getHolidayName } from '../../i18n/holiday-name';
 import { CONTROL_HEIGHT, spacing } from '../../themes/tokens';
 import { tones } from '../../themes/tones';
-
-const ABSENCE_APPEARANCES = {
-  vacation: { icon: TreePalm, tone: 'info' },
-  sick: { icon: Thermometer, tone: 'danger' },
-  holiday: { icon: Flag, tone: 'special' },
-} as const;
+import { ABSENCE_APPEARANCES } from '../absence/absence-appearance';
 
 interface AbsenceCardProps {
   type: AbsenceType;
