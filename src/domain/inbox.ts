@@ -3,6 +3,16 @@ import type { DocumentTypes } from './collections';
 export type InboxCollection = 'timeEntries' | 'absences' | 'orders' | 'reports';
 export type InboxRecord = DocumentTypes[InboxCollection];
 
+export function getInboxCollection(record: InboxRecord): InboxCollection {
+  if ('clockIn' in record) {
+    return 'timeEntries';
+  }
+  if ('from' in record) {
+    return 'absences';
+  }
+  return 'lines' in record ? 'orders' : 'reports';
+}
+
 export const INBOX_NAMES = ['times', 'absences', 'orders', 'reports'] as const;
 export type InboxName = (typeof INBOX_NAMES)[number];
 

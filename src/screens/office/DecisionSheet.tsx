@@ -14,6 +14,7 @@ import {
   getAmendedTimes,
   getTimeFields,
 } from '../../domain/decision-input';
+import { getInboxCollection } from '../../domain/inbox';
 import { useDocument } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useServices';
 import { AmendedTimeFields } from './AmendedTimeFields';
@@ -23,8 +24,6 @@ import { useDecideRecord } from './useDecideRecord';
 
 interface DecisionSheetProps extends DecisionRequest {
   visible: boolean;
-  /** The record left its section while the sheet was open. */
-  isAlreadyDecided: boolean;
   onClose(): void;
 }
 
@@ -32,12 +31,15 @@ export function DecisionSheet({
   record,
   decision,
   visible,
-  isAlreadyDecided,
   onClose,
 }: DecisionSheetProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { document: owner } = useDocument('users', record.userId);
+  const { document: latestRecord } = useDocument(
+    getInboxCollection(record),
+    visible ? record.id : null,
+  );
   const { decideRecord } = useDecideRecord(record);
   const isRejection = decision === 'rejected';
   const entry = !isRejection && 'clockIn' in record ? record : null;
@@ -55,7 +57,10 @@ export function DecisionSheet({
     isRejection ? 'office.actions.reject' : 'office.actions.approve',
   );
   // The listener can report this sheet's own decision before the call returns.
-  const isObsolete = isAlreadyDecided && !isSubmitting;
+  const isAlreadyDecided =
+    latestRecord !== undefined &&
+    latestRecord.status !== record.status &&
+    !isSubmitting;
 
   const submitDecision = handleSubmit(async ({ comment, times }) => {
     const amendedTimes = entry && times && getAmendedTimes(entry, times);
@@ -75,21 +80,21 @@ export function DecisionSheet({
       footer={
         <ButtonRow>
           <Button
-            label={t(isObsolete ? 'common.back' : 'common.cancel')}
+            label={t(isAlreadyDecided ? 'common.back' : 'common.cancel')}
             variant="secondary"
             onPress={onClose}
           />
           <Button
             label={actionLabel}
             variant={isRejection ? 'danger' : 'primary'}
-            disabled={isObsolete}
+            disabled={isAlreadyDecided}
             loading={isSubmitting}
             onPress={submitDecision}
           />
         </ButtonRow>
       }
     >
-      {isObsolete && (
+      {isAlreadyDecided && (
         <Notice
           tone="warning"
           icon={Info}

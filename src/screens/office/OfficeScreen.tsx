@@ -48,15 +48,6 @@ export function OfficeScreen(): ReactNode {
     setIsSheetOpen(true);
   }, []);
 
-  function isStillOpen({ record }: DecisionRequest): boolean {
-    return rows.some(
-      row =>
-        row.type === 'record' &&
-        row.record.id === record.id &&
-        row.record.status === record.status,
-    );
-  }
-
   function getInboxLabel(name: InboxName): string {
     const label = t(`office.inboxes.${name}`);
     const count = getCount(name);
@@ -161,7 +152,6 @@ export function OfficeScreen(): ReactNode {
           key={`${request.record.id}/${request.decision}`}
           {...request}
           visible={isSheetOpen}
-          isAlreadyDecided={!isStillOpen(request)}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
