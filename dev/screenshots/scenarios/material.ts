@@ -10,7 +10,7 @@ export async function runScenario({
   signInToEmptyCompany,
   capture,
 }: ScenarioContext): Promise<void> {
-  const { disinfectant, glassCleaner, stripper } = PRODUCTS;
+  const { disinfectant, glassCleaner, handSoap, stripper } = PRODUCTS;
   const goBack = (): Promise<void> => app.pressButton(t('common.back'));
   const addProduct = (name: string): Promise<void> =>
     app.pressButton(t('common.increase', { name }));
@@ -20,6 +20,10 @@ export async function runScenario({
   await addProduct(disinfectant.name);
   await addProduct(disinfectant.name);
   await addProduct(glassCleaner.name);
+  await app.page
+    .getByRole('button', { name: `${handSoap.name}, ${handSoap.unit}` })
+    .locator('img')
+    .waitFor({ state: 'attached' });
   await capture('catalogue');
   await app.fillField(t('material.search'), 'xyz');
   await capture('no-match');

@@ -10,7 +10,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { radius, spacing } from '../../themes/tokens';
 
 const NUMBER_DIAMETER = 32;
-const IMAGE_ASPECT_RATIO = 13 / 6;
+const IMAGE_ASPECT_RATIO = 2;
 
 export function MopStepCard({
   step,

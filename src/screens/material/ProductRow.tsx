@@ -8,7 +8,7 @@ import { spacing, TOUCH_TARGET } from '../../themes/tokens';
 import { ProductImage } from './ProductImage';
 import { QuantityStepper } from './QuantityStepper';
 
-const IMAGE_SIZE = 56;
+const IMAGE_SIZE = 52;
 /** Below this window width per font scale, the name needs the whole line, and the stepper stands beside the unit. */
 const MIN_WIDTH_FOR_ONE_LINE = 380;
 const EXPANDED_STEPPER_WIDTH = 104;
@@ -33,7 +33,9 @@ export const ProductRow = memo(function ProductRowContent({
       >
         <ProductImage imagePath={product.imagePath} size={IMAGE_SIZE} />
         <View style={styles.texts}>
-          <AppText weight="medium">{product.name}</AppText>
+          <AppText weight="medium" android_hyphenationFrequency="normal">
+            {product.name}
+          </AppText>
           <View style={isNarrow && styles.narrowUnit}>
             <AppText variant="secondary" color="textMuted">
               {product.unit}
@@ -54,7 +56,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: 10,
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
