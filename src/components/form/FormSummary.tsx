@@ -5,36 +5,58 @@ import { AppText } from '../AppText';
 
 /** The footer does not scroll, so it must leave room for the fields on a small phone. */
 const MAX_SUMMARY_FONT_SCALE = 1.3;
+/** Below this width, the value moves to its own line. */
+const MIN_NOTE_WIDTH = 110;
 
 interface FormSummaryProps {
+  /** The first note stands beside `value`, and the others below it. */
   notes: readonly string[];
   value?: string;
 }
 
-/** The result of a form's input, above its send button. */
-export function FormSummary({ notes, value }: FormSummaryProps): ReactElement {
+function Note({ text }: { text: string | undefined }): ReactElement {
   return (
-    <View aria-live="polite" style={styles.summary}>
-      <View style={styles.notes}>
-        {notes.map(note => (
-          <AppText
-            key={note}
-            variant="secondary"
-            color="textMuted"
-            maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}
-          >
-            {note}
-          </AppText>
-        ))}
+    <AppText
+      variant="secondary"
+      color="textMuted"
+      maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+/** The result of a form's input, above its send button. */
+export function FormSummary({
+  notes: [firstNote, ...otherNotes],
+  value,
+}: FormSummaryProps): ReactElement {
+  return (
+    <View aria-live="polite">
+      <View style={styles.row}>
+        <View style={styles.firstNote}>
+          <Note text={firstNote} />
+        </View>
+        <AppText
+          variant="heading"
+          maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}
+        >
+          {value}
+        </AppText>
       </View>
-      <AppText variant="heading" maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}>
-        {value}
-      </AppText>
+      {otherNotes.map(note => (
+        <Note key={note} text={note} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  notes: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  firstNote: { flexGrow: 1, flexBasis: MIN_NOTE_WIDTH },
 });
