@@ -4,13 +4,8 @@ import type { Absence } from '../schemas/absence';
 import { MAX_COVER_RECIPIENT_COUNT } from '../schemas/cover-request';
 import type { Shift } from '../schemas/shift';
 import type { User } from '../schemas/user';
-import {
-  type DayTimes,
-  getBerlinInterval,
-  isOvernight,
-} from '../time/berlin-time';
+import { type DayTimes, isOvernight } from '../time/berlin-time';
 import { addDays, type DateRange } from '../time/calendar-date';
-import { doIntervalsOverlap } from '../time/intervals';
 import { groupItems } from './group-items';
 
 export type Availability =
@@ -27,11 +22,23 @@ export interface Candidate {
 
 const AVAILABILITY_RANKS = { free: 0, busy: 1, absent: 2 } as const;
 
+function getEndDate(times: DayTimes): string {
+  return isOvernight(times) ? addDays(times.date, 1) : times.date;
+}
+
+/** Compares Berlin dates and times as text: a time zone conversion for each of 3,000 shifts is too slow. */
+function doShiftsOverlap(left: DayTimes, right: DayTimes): boolean {
+  return (
+    left.date + left.start < getEndDate(right) + right.end &&
+    right.date + right.start < getEndDate(left) + left.end
+  );
+}
+
 /** The start dates of the shifts that can overlap `times`. */
 export function getOverlapRange(times: DayTimes): DateRange {
   return {
     from: addDays(times.date, -1),
-    to: isOvernight(times) ? addDays(times.date, 1) : times.date,
+    to: getEndDate(times),
   };
 }
 
@@ -48,11 +55,7 @@ export function getAvailability(
     shift =>
       shift.id !== target.id &&
       !isCancelled(shift) &&
-      // Spares the time zone conversion for most shifts of a large company.
-      (shift.date === target.date ||
-        isOvernight(shift) ||
-        isOvernight(target)) &&
-      doIntervalsOverlap(getBerlinInterval(shift), getBerlinInterval(target)),
+      doShiftsOverlap(shift, target),
   );
   return overlappingShift
     ? { kind: 'busy', overlappingShift }

@@ -14,7 +14,7 @@ import type { CoverRequest } from '../../domain/schemas/cover-request';
 import { useAccount } from '../../hooks/useAccount';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useNow } from '../../hooks/useNow';
-import { useDocument } from '../../hooks/useQuery';
+import { useDocument, useSubscriptions } from '../../hooks/useQuery';
 import { useRefresh } from '../../hooks/useRefresh';
 import { selectDocument } from '../../redux/cache/cache-selectors';
 import { spacing } from '../../themes/tokens';
@@ -32,11 +32,23 @@ function CoverRequestDetail({ request }: { request: CoverRequest }): ReactNode {
   const { userId } = useAccount();
   const now = useNow();
   const availability = useOwnAvailability(request);
+  // Loaded before the answer, so that a winner who then loses the signal has the site.
+  useSubscriptions([{ collection: 'sites', id: request.siteId }]);
   const shift = useAppSelector(rootState =>
     selectDocument(rootState, 'shifts', request.shiftId),
   );
   const state = getCoverState(request, userId, now);
   const canAnswer = state === 'open' || state === 'declined';
+
+  function getMessage(): string {
+    // The office withdraws a request when it assigns the shift, possibly to this recipient.
+    if (state === 'withdrawn' && shift?.userId === userId) {
+      return t('push.shift_assigned');
+    }
+    return state === 'withdrawn' || state === 'ended'
+      ? t('common.errors.cover_closed')
+      : t(`cover.${state}.message`);
+  }
 
   function renderFooter(): ReactNode {
     if (canAnswer) {
@@ -82,11 +94,7 @@ function CoverRequestDetail({ request }: { request: CoverRequest }): ReactNode {
           {t(`cover.${state}.title`)}
         </AppText>
         <AppText color="textMuted" align="center">
-          {t(
-            state === 'withdrawn' || state === 'ended'
-              ? 'common.errors.cover_closed'
-              : `cover.${state}.message`,
-          )}
+          {getMessage()}
         </AppText>
       </View>
       <CoverShiftDetails request={request} />
