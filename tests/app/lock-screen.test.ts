@@ -22,6 +22,8 @@ import { waitUntil } from '../support/wait-until';
 async function startRunningShift() {
   const { account, shift } = await createEmployeeWithShift();
   const phone = await startSignedInStore(account, getInstantToday('05:58'));
+  // The clock keeps running, and a slow sign-in must not move the clock-in to the next minute.
+  phone.device.clock.setNow(getInstantToday('05:58'));
   phone.store.dispatch(startShift(shift));
   await waitUntil(() => phone.device.liveTimer.content !== null);
   return { ...phone, entry: selectRunningEntry(phone.store.getState()) };
