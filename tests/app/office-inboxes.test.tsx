@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { BackendError } from '../../src/services/backend/backend-error';
 import {
   createAbsence,
@@ -131,12 +132,9 @@ describe('reports', () => {
     const app = await launchAtInbox(office, 'Reports');
 
     const thumbnail = await app.findByRole('button', { name: 'Photo 1 of 1' });
-    const { props } = await waitFor(() =>
-      thumbnail.findByType('Image' as never),
-    );
-    const bytes = await app.device.files.readFile(
-      props.source.uri.replace(/^file:\/\//, ''),
-    );
+    const { props } = await waitFor(() => thumbnail.findByType(Image));
+    const { files } = app.device;
+    const bytes = await files.readFile(files.getPathOfUri(props.source.uri));
     expect(Buffer.from(bytes).toString('latin1')).toMatch(
       /\d\d\.\d\d\.\d{4} \d\d:\d\d/,
     );
@@ -225,7 +223,9 @@ test('an inbox whose listener failed loads after Try again', async () => {
   jest
     .spyOn(app.services.backend, 'subscribe')
     .mockImplementationOnce((_query, observer) => {
-      observer.onError(new BackendError('forbidden', 'simulated'));
+      queueMicrotask(() =>
+        observer.onError(new BackendError('forbidden', 'simulated')),
+      );
       return () => {};
     });
   await selectInbox(app, 'Orders');

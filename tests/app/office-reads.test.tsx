@@ -111,7 +111,10 @@ describe('with 1,000 employees and 2,000 pending orders', () => {
     const app = await launchAtInbox(office, 'Orders');
     await app.findByRole('radio', { name: 'Orders 2000' });
 
-    fireEvent.press(app.getAllByRole('button', { name: 'Approve' })[0]);
+    const [firstButton] = await app.findAllByRole('button', {
+      name: 'Approve',
+    });
+    fireEvent.press(firstButton);
 
     expect(
       await app.findByRole('radio', { name: 'Orders 1999' }),
@@ -140,7 +143,8 @@ test('Show more loads the next page', async () => {
   const app = await launchAtInbox(office, 'Orders');
   await app.findByRole('radio', { name: 'Orders 21' });
 
-  fireEvent.scroll(app.getAllByText('Soap')[0], {
+  const [firstLine] = await app.findAllByText('Soap');
+  fireEvent.scroll(firstLine, {
     nativeEvent: {
       contentOffset: { x: 0, y: 1400 },
       contentSize: { width: 400, height: 2300 },

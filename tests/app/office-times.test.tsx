@@ -21,10 +21,22 @@ async function createPastShift() {
   return { office, employee, shift };
 }
 
+function waitForOpenFlags(entryId: string) {
+  return waitUntil(
+    async () => (await readDocument('timeEntries', entryId)).hasOpenFlags,
+  );
+}
+
 async function pickTime(app: TestApp, label: string, time: string) {
   await pressButton(app, label);
-  fireEvent.changeText(await app.findByTestId('date-time-picker'), time);
-  await pressButton(app, 'Done');
+  // The picker's sheet lies on the decision's, and the library treats both modal siblings as hidden.
+  const options = { includeHiddenElements: true };
+  fireEvent.changeText(
+    await app.findByTestId('date-time-picker', options),
+    time,
+  );
+  await app.findByDisplayValue(time, options);
+  fireEvent.press(app.getByText('Done', options));
 }
 
 test('a correction shows its times, the plan, the replaced entry and the reason', async () => {
@@ -117,6 +129,7 @@ test('a distant Start shows distance and accuracy until it is marked as seen', a
     inLat: DEFAULT_POSITION.lat + 820 / METERS_PER_DEGREE_OF_LATITUDE,
     inAccuracyMeters: 25,
   });
+  await waitForOpenFlags(id);
   const app = await launchAtInbox(office, 'Times');
   await app.findByText('Start: 820 m from the site (± 25 m)');
 
@@ -137,9 +150,7 @@ test('a missing location appears only after the position can no longer arrive', 
     inLat: null,
     inLng: null,
   });
-  await waitUntil(
-    async () => (await readDocument('timeEntries', id)).hasOpenFlags,
-  );
+  await waitForOpenFlags(id);
   // A later write: once the app shows it, it has received the flag too.
   await createTimeEntry(shift, { inLat: 0 });
   await app.findByText('Clocked away from the site');
