@@ -33,6 +33,11 @@ async function captureDay({ app, t, capture }: ScenarioContext): Promise<void> {
   await app.waitForText(t('dispatch.note.saved'));
   await app.pressButton(t('common.back'));
   await openShift('Marek');
+  await app.page
+    .getByRole('button', {
+      name: `Marek Nowak, ${t('dispatch.states.working')}`,
+    })
+    .waitFor();
   await capture('shift-working');
   await app.pressButton(t('common.back'));
 
@@ -103,6 +108,7 @@ async function captureSickNote({
     recipientId: logins.sabine.userId,
   });
   await app.waitForText(t('dispatch.cover.request'));
+  await app.waitForText('Bürohaus Rheinufer');
   await capture('absence-shifts');
   await app.pressButton(t('dispatch.cover.request'));
   await app.waitForText(t('dispatch.cover.selectNone'));

@@ -68,7 +68,7 @@ function UncoveredShiftCard({ shift }: { shift: Shift }): ReactNode {
           onPress={openShift}
         />
       ) : (
-        <CoverActions shift={shift} isUncovered size="medium" />
+        <CoverActions shift={shift} isUncovered />
       )}
     </Card>
   );
@@ -96,7 +96,12 @@ export function AbsenceShiftsScreen({
       padded={false}
     >
       <CardList
-        data={absence ? listShiftsToCover(absence, shifts, now) : []}
+        // The cache may hold only some of the shifts, which would read as the full list.
+        data={
+          absence && shiftStatus === 'loaded'
+            ? listShiftsToCover(absence, shifts, now)
+            : []
+        }
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <UncoveredShiftCard shift={item} />}
         ListHeaderComponent={

@@ -17,10 +17,12 @@ import { createSearch } from '../../domain/search';
 import { addDays } from '../../domain/time/calendar-date';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormats } from '../../hooks/useFormats';
-import { useQuery } from '../../hooks/useQuery';
+import { useQuery, useQueryStatus } from '../../hooks/useQuery';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useToday } from '../../hooks/useToday';
+import { combineStatuses } from '../../redux/cache/cache-selectors';
 import { getCompanySitesQuery } from '../../redux/dispatch/dispatch-queries';
+import { getActiveUsersQuery } from '../../redux/office/office-queries';
 import { OfflineNotice } from '../cover/OfflineNotice';
 import type { StackScreenProps } from '../routes';
 import {
@@ -70,11 +72,18 @@ export function OfficeShiftsScreen({
   const date = route.params?.date ?? today;
   const [searchText, setSearchText] = useState('');
   const [selectedState, setSelectedState] = useState<ShiftState | null>(null);
-  const { overviews, status } = useDayOverviews(date);
+  const { companyId } = useAccount();
+  const { overviews, status: dayStatus } = useDayOverviews(date);
+  const nameStatus = useQueryStatus([
+    getActiveUsersQuery(companyId),
+    getCompanySitesQuery(companyId),
+  ]);
+  const status = combineStatuses([dayStatus, nameStatus]);
   const searchOverviews = useOverviewSearch(overviews);
 
-  const matches = searchOverviews(searchText);
-  const hasShifts = overviews.length > 0;
+  const isLoaded = status === 'loaded';
+  const matches = isLoaded ? searchOverviews(searchText) : [];
+  const hasShifts = isLoaded && overviews.length > 0;
 
   function clearFilters(): void {
     setSearchText('');
