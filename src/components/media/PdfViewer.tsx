@@ -8,6 +8,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { spacing } from '../../themes/tokens';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
+import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { Illustration } from '../illustrations/Illustration';
 import { LoadState } from '../LoadState';
@@ -39,18 +40,19 @@ export function PdfViewer({ mediaKey, onLoad }: PdfViewerProps): ReactElement {
     return (
       <View style={styles.download}>
         <Illustration name="documents" size={112} />
-        <AppText weight="medium" align="center">
-          {t('documents.viewer.progress', {
-            percent: Math.round(progress * 100),
-          })}
-        </AppText>
-        <View style={styles.progress}>
+        <Card style={styles.progress}>
+          <AppText weight="medium" align="center">
+            {t('documents.viewer.progress', {
+              percent: Math.round(progress * 100),
+            })}
+          </AppText>
+
           <ProgressBar
             value={progress}
             maximum={1}
             label={t('common.loading')}
           />
-        </View>
+        </Card>
       </View>
     );
   }
@@ -118,7 +120,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
-  progress: { width: '60%' },
+  progress: { width: '80%' },
   message: { flexGrow: 1, paddingHorizontal: spacing.lg },
   pages: { flex: 1 },
   pageNumber: {

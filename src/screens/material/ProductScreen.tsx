@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -22,14 +22,14 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRefresh } from '../../hooks/useRefresh';
 import { draftLineChanged } from '../../redux/orders/order-draft-slice';
 import { selectProductsById } from '../../redux/products/product-selectors';
-import { spacing } from '../../themes/tokens';
 import type { StackScreenProps } from '../routes';
 import { ProductImage } from './ProductImage';
 import { QuantityStepper } from './QuantityStepper';
 import { ReviewOrderButton } from './ReviewOrderButton';
 import { useCatalogueStatus } from './useCatalogueStatus';
 
-const IMAGE_SIZE = 184;
+/** The picture must leave the safety data sheet in view on a small phone. */
+const IMAGE_HEIGHT_RATIO = 0.2;
 
 const SHEET_APPEARANCES = {
   safetySheetPath: { icon: TriangleAlert, tone: 'warning' },
@@ -42,6 +42,7 @@ export function ProductScreen({
   route,
 }: StackScreenProps<'Product'>): ReactElement {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const { onRefresh } = useRefresh();
   const status = useCatalogueStatus();
   const product = useAppSelector(
@@ -74,7 +75,10 @@ export function ProductScreen({
       footer={<OrderControls product={product} />}
     >
       <Card style={styles.head}>
-        <ProductImage imagePath={product.imagePath} size={IMAGE_SIZE} />
+        <ProductImage
+          imagePath={product.imagePath}
+          size={Math.round(height * IMAGE_HEIGHT_RATIO)}
+        />
         <View style={styles.texts}>
           <AppText role="heading" variant="headline" align="center">
             {product.name}
@@ -138,6 +142,6 @@ function OrderControls({ product }: { product: Product }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  head: { alignItems: 'center', paddingVertical: spacing.xxl },
+  head: { alignItems: 'center' },
   texts: { alignSelf: 'stretch' },
 });

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { DAY_MS, SECOND_MS } from '../../domain/time/units';
+import { isCatalogueStale } from '../../domain/catalogue';
+import { SECOND_MS } from '../../domain/time/units';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useClockValue } from '../../hooks/useClockValue';
@@ -26,14 +27,12 @@ function useDailyCatalogueRefresh(): void {
   const loadedAt = useAppSelector(state =>
     companyId ? selectCatalogueLoadedAt(state, companyId) : null,
   );
-  const isDue = useClockValue(now => {
-    // The absolute value covers a device clock that was set back.
-    const isStale = loadedAt === null || Math.abs(now - loadedAt) >= DAY_MS;
-    return (
-      isStale &&
-      clock.getMonotonicMs() - mountedAtMs >= CATALOGUE_REFRESH_DELAY_MS
-    );
-  }, CHECK_INTERVAL_MS);
+  const isDue = useClockValue(
+    now =>
+      isCatalogueStale(loadedAt, now) &&
+      clock.getMonotonicMs() - mountedAtMs >= CATALOGUE_REFRESH_DELAY_MS,
+    CHECK_INTERVAL_MS,
+  );
   useSubscriptions(companyId && isDue ? [getProductsQuery(companyId)] : []);
 }
 
