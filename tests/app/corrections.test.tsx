@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { getBerlinInstant } from '../../src/domain/time/berlin-time';
 import { addDays } from '../../src/domain/time/calendar-date';
 import { HOUR_MS } from '../../src/domain/time/units';
@@ -30,9 +31,11 @@ async function launchWithEntry(date: string, entryFields = {}) {
   return { app, account, site, entry };
 }
 
+/** Waits until the form has closed, because its field "Start" shares a name with Today's button. */
 async function sendWithReason(app) {
   await pressButton(app, 'Forgot to clock');
   await pressButton(app, 'Send to the office');
+  await waitFor(() => expect(app.queryAllByLabelText('Reason').length).toBe(0));
 }
 
 function waitForCorrection(account, expected: object) {
