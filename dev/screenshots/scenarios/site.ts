@@ -6,12 +6,18 @@ const END_OF_LIST = 10_000;
 /** Moves the head of the second room above the screen. */
 const KITCHEN_SCROLL_DISTANCE = 400;
 
+/** Titles repeat across rooms and the list recycles its rows, so the topmost match is found by position. */
 async function tickTasks(app: PreviewPage, titles: string[]): Promise<void> {
   for (const title of titles) {
-    await app.page
-      .getByRole('checkbox', { name: title, checked: false })
-      .first()
-      .click();
+    const checkboxes = app.page.getByRole('checkbox', {
+      name: title,
+      checked: false,
+    });
+    await checkboxes.first().waitFor();
+    const offsets = await checkboxes.evaluateAll(elements =>
+      elements.map(element => element.getBoundingClientRect().top),
+    );
+    await checkboxes.nth(offsets.indexOf(Math.min(...offsets))).click();
   }
 }
 
