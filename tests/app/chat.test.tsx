@@ -237,6 +237,20 @@ describe('unread counts', () => {
     ).toBeOnTheScreen();
   });
 
+  it("shows the office the unread messages of an employee's thread", async () => {
+    const { employee, dispatcher, thread } = await createChat();
+    await createMessage(thread, employee, { text: 'I am ill' });
+    const app = await launchSignedInApp(dispatcher);
+
+    await openTab(app, 'Chat');
+
+    expect(
+      await app.findByRole('button', {
+        name: /^Elif Kaya, Unread: 1, I am ill/,
+      }),
+    ).toBeOnTheScreen();
+  });
+
   it('marks a message that arrives under the lock as read only after unlock', async () => {
     const { app, employee, dispatcher, thread } = await launchInThread();
     const getState = () => getAppStore(app.services).getState();

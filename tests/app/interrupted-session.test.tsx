@@ -32,6 +32,13 @@ import { waitUntil } from '../support/wait-until';
 
 const adminContext = { auth, firestore };
 
+/** Retries `operation`: the emulator can answer CANCELLED to a write that a disconnected listener watched. */
+function runAdminOperation(operation) {
+  return waitUntil(async () => {
+    await operation();
+  });
+}
+
 /** Leaves a running time entry and a message in the queue of an offline phone. */
 async function launchWithTwoQueuedItems() {
   const { account, company } = await createEmployeeWithShift();
@@ -127,7 +134,9 @@ it('asks for the new password after a reset, and then sends the queue', async ()
   const { app, account, adminAccount, company, expectBothItemsSentOnce } =
     await launchWithTwoQueuedItems();
   const password = 'another-password';
-  await resetPassword(adminContext, company, adminAccount, password);
+  await runAdminOperation(() =>
+    resetPassword(adminContext, company, adminAccount, password),
+  );
 
   app.device.goOnline();
   await app.findByText(/^Your sign-in has expired/);
@@ -139,7 +148,9 @@ it('asks for the new password after a reset, and then sends the queue', async ()
 describe('a user who was deactivated while signed in', () => {
   async function launchDeactivatedApp() {
     const scenario = await launchWithTwoQueuedItems();
-    await deactivateUser(adminContext, scenario.adminAccount);
+    await runAdminOperation(() =>
+      deactivateUser(adminContext, scenario.adminAccount),
+    );
     scenario.app.device.goOnline();
     await scenario.app.findByText(/^Your sign-in has expired/);
     return scenario;
