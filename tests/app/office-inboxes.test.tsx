@@ -44,7 +44,7 @@ describe('leave', () => {
 
     expect(await app.findByText('5 working days')).toBeOnTheScreen();
     expect(
-      await app.findByText('Left for 2041 after this: 25'),
+      await app.findByText('Days left for 2041 after this: 25'),
     ).toBeOnTheScreen();
     expect(await app.findByText(/^Marek Nowak · 8/)).toBeOnTheScreen();
   });
