@@ -1,5 +1,6 @@
 // Each layer may import only the layers after it.
 const LAYERS = [
+  ['phone'],
   ['navigation'],
   ['screens'],
   ['hooks', 'components'],

@@ -43,7 +43,7 @@ module.exports = {
       ...reactNativeConfig,
       displayName: 'unit',
       testMatch: [
-        '<rootDir>/{src,admin,functions,dev,benchmarks}/**/*.test.{ts,tsx}',
+        '<rootDir>/{src,admin,functions,dev,benchmarks,scripts}/**/*.test.{ts,tsx}',
         '<rootDir>/tests/indexes/*.test.ts',
       ],
     },

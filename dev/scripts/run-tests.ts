@@ -21,9 +21,21 @@ function getWorkerArgs(args: readonly string[]): string[] {
   return [`--maxWorkers=${workerCount}`];
 }
 
+function runJest(args: readonly string[]): Promise<number> {
+  return runCommand(getToolPath('jest'), [...getWorkerArgs(args), ...args]);
+}
+
 runScript(async () => {
   const args = process.argv.slice(2);
   findChromium();
   await startEmulators();
-  return runCommand(getToolPath('jest'), [...getWorkerArgs(args), ...args]);
+  if (args.length > 0) {
+    return runJest(args);
+  }
+  // The Firestore emulator keeps the listeners of closed pages, which slow down every later test.
+  const exitCodes = [
+    await runJest(['--ignoreProjects=browser']),
+    await runJest(['--selectProjects=browser']),
+  ];
+  return exitCodes.find(exitCode => exitCode !== 0) ?? 0;
 });

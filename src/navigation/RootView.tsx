@@ -14,6 +14,7 @@ import {
   selectIsAppCovered,
 } from '../redux/session/session-selectors';
 import { SessionScreen } from '../screens/auth/SessionScreen';
+import { SafetySheetPrefetch } from '../screens/material/SafetySheetPrefetch';
 import { ClockPrompts } from '../screens/today/ClockPrompts';
 import { BaseSubscriptions } from './BaseSubscriptions';
 import { PushHandler } from './PushHandler';
@@ -64,6 +65,7 @@ export function RootView(): ReactNode {
                 <StackNavigator />
                 <ClockPrompts />
                 <PushHandler />
+                <SafetySheetPrefetch />
               </OverlayProvider>
             </NavigationContainer>
           </AccountContext>
