@@ -41,7 +41,7 @@ export function startLivePreview(port: number): Promise<ServerProcess> {
   return startVite(['dev'], port, path.join(DATA_DIRECTORY, 'preview.log'));
 }
 
-/** Serves a one-off build on a free port. Later edits and parallel runs cannot disturb it. */
+/** Serves a one-off build on a free port. Later edits cannot disturb it. */
 export async function startBuiltPreview(): Promise<BuiltPreview> {
   const directory = await mkdtemp(path.join(tmpdir(), 'glanzzeit-preview-'));
   const outputArg = `--outDir=${path.join(directory, 'site')}`;

@@ -33,9 +33,10 @@ runScript(async () => {
     return runJest(args);
   }
   // The Firestore emulator keeps the listeners of closed pages, which slow down every later test.
+  // Vite runs once for a project at a time, so the browser tests run in series.
   const exitCodes = [
     await runJest(['--ignoreProjects=browser']),
-    await runJest(['--selectProjects=browser']),
+    await runJest(['--selectProjects=browser', '--runInBand']),
   ];
   return exitCodes.find(exitCode => exitCode !== 0) ?? 0;
 });
