@@ -97,8 +97,12 @@ function CoverRequestDetail({ request }: { request: CoverRequest }): ReactNode {
           {getMessage()}
         </AppText>
       </View>
+      {/* Above the details, so that a small phone shows why Accept is disabled. */}
+      {canAnswer && availability && availability.kind !== 'free' && (
+        <AvailabilityNotice availability={availability} />
+      )}
       <CoverShiftDetails request={request} />
-      {canAnswer && availability && (
+      {canAnswer && availability?.kind === 'free' && (
         <AvailabilityNotice availability={availability} />
       )}
     </Screen>
