@@ -11,6 +11,7 @@ import {
   listPlanQueries,
 } from '../redux/cache/employee-queries';
 import { selectRunningEntry } from '../redux/clock/clock-selectors';
+import { getShiftReportsQuery } from '../redux/reports/report-queries';
 import type { Account } from '../redux/session/session-format';
 
 /** Keeps in the cache what the next 14 days need without signal, whichever screen is open. */
@@ -24,15 +25,19 @@ export function BaseSubscriptions({ account }: { account: Account }): null {
     ...(runningEntry?.siteId ? [runningEntry.siteId] : []),
   ]);
 
+  const todayShifts = listTodayShifts(shifts, now);
+
   useSubscriptions([
     { collection: 'users', id: account.userId },
     { collection: 'companies', id: account.companyId },
     getRecentEntriesQuery(account),
     getAbsencesQuery(account, getYear(today)),
     ...[...siteIds].map(id => ({ collection: 'sites' as const, id })),
-    ...listTodayShifts(shifts, now).map(shift =>
-      getTaskChecksQuery(account, shift.id),
-    ),
+    ...todayShifts.map(shift => getTaskChecksQuery(account, shift.id)),
+    // End warns about a missing after photo.
+    ...todayShifts
+      .filter(shift => shift.isSpecialCleaning)
+      .map(shift => getShiftReportsQuery(account, shift.id)),
   ]);
   return null;
 }

@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/units';
+import { BackendError } from '../../src/services/backend/backend-error';
 import {
   endShift,
   readEntries,
@@ -62,6 +63,21 @@ test('a lost acknowledgement leaves one entry and an empty queue', async () => {
     revision: storedEntry.revision,
     receivedAt: storedEntry.receivedAt,
   });
+});
+
+test('a valid End that the server refuses once is still delivered', async () => {
+  const { app, account } = await launchWithRunningEntry();
+  app.device.location.isPermissionGranted = false;
+  jest
+    .spyOn(app.services.backend, 'writeRecords')
+    .mockRejectedValueOnce(
+      new BackendError('forbidden', 'a read in the rules failed'),
+    );
+
+  await endShift(app);
+
+  await waitForEmptyQueue(app);
+  await waitForEntry(account, { status: 'done' });
 });
 
 test('End is applied on top of a break from another phone', async () => {

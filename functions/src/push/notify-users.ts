@@ -3,28 +3,14 @@ import pTimeout from 'p-timeout';
 import type { PushMessage } from '../../../src/domain/push-message';
 import { getTranslator } from '../../../src/i18n/translator';
 import { createReader } from '../firestore/reader';
-import { runTransaction } from '../firestore/run-transaction';
 import type { PushSender } from './push-sender';
+import { removePushToken } from './remove-push-token';
 
 /** A callable answers after its pushes, so a stalled channel must fail before the app's request does. */
 const SEND_TIMEOUT_MS = 5000;
 
 /** Never rejects: a push is a hint, and everything that it announces is also in a list. */
 export type Notifier = (messages: readonly PushMessage[]) => Promise<void>;
-
-/** Keeps a newer token that the user has registered in the meantime. */
-function removeDeadToken(
-  firestore: Firestore,
-  userId: string,
-  token: string,
-): Promise<void> {
-  return runTransaction(firestore, async transaction => {
-    const user = await transaction.get(firestore.doc(`users/${userId}`));
-    if (user.get('pushToken') === token) {
-      transaction.update(user.ref, { pushToken: null });
-    }
-  });
-}
 
 async function notifyUser(
   firestore: Firestore,
@@ -44,7 +30,7 @@ async function notifyUser(
     { milliseconds: SEND_TIMEOUT_MS },
   );
   if (result === 'dead_token') {
-    await removeDeadToken(firestore, user.id, user.pushToken);
+    await removePushToken(firestore, user.id, user.pushToken);
   }
 }
 

@@ -1,8 +1,8 @@
 import { type DocumentSnapshot, getFirestore } from 'firebase-admin/firestore';
 import { toAdminQuery } from '../firestore/admin-query';
 import { parseSnapshot } from '../firestore/reader';
-import { runTransaction } from '../firestore/run-transaction';
 import { buildPushTokenHoldersQuery } from '../firestore/server-queries';
+import { removePushToken } from '../push/remove-push-token';
 
 /** Leaves a push token with the user who wrote last, whatever the order of the events. */
 export async function claimPushToken(
@@ -15,16 +15,14 @@ export async function claimPushToken(
   }
   const firestore = getFirestore();
   const query = toAdminQuery(firestore, buildPushTokenHoldersQuery(pushToken));
-  await runTransaction(firestore, async transaction => {
-    const { docs } = await transaction.get(query);
-    const formerHolders = docs
-      .toSorted(
-        (left, right) =>
-          left.updateTime.toMillis() - right.updateTime.toMillis(),
-      )
-      .slice(0, -1);
-    for (const holder of formerHolders) {
-      transaction.update(holder.ref, { pushToken: null });
-    }
-  });
+  // Outside a transaction, whose range lock would hold up the rules' reads of user documents.
+  const { docs } = await query.get();
+  const formerHolders = docs
+    .toSorted(
+      (left, right) => left.updateTime.toMillis() - right.updateTime.toMillis(),
+    )
+    .slice(0, -1);
+  await Promise.all(
+    formerHolders.map(({ id }) => removePushToken(firestore, id, pushToken)),
+  );
 }

@@ -77,11 +77,26 @@ async function readStoredDocument(
   }
 }
 
+/** The rules also refuse a valid write if one of their own reads fails, so one refusal is not final. */
+async function failAfterLastAttempt(
+  context: SendContext,
+  item: QueuedRecord,
+  failure: QueuedRecord['failure'],
+): Promise<void> {
+  const isDelivered = await sendBatch(context, [item]);
+  if (!isDelivered && isStillQueued(context, item)) {
+    context.services.logger.logError(
+      `The server refused ${item.recordKey} of user ${context.account.userId} with cause ${failure}`,
+    );
+    context.store.dispatch(putQueueItems([{ ...item, failure }]));
+  }
+}
+
 async function resolveRefusal(
   context: SendContext,
   item: QueuedRecord,
 ): Promise<void> {
-  const { store, account, services } = context;
+  const { store } = context;
   const stored = await readStoredDocument(context, item);
   if (!isStillQueued(context, item)) {
     return;
@@ -98,12 +113,7 @@ async function resolveRefusal(
     case 'resend':
       return store.dispatch(putQueueItems([{ ...item, write: outcome.write }]));
     case 'fail':
-      services.logger.logError(
-        `The server refused ${item.recordKey} of user ${account.userId} with cause ${outcome.cause}`,
-      );
-      return store.dispatch(
-        putQueueItems([{ ...item, failure: outcome.cause }]),
-      );
+      return failAfterLastAttempt(context, item, outcome.cause);
   }
 }
 
