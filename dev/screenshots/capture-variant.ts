@@ -16,7 +16,9 @@ import {
 } from '../demo/seed-demo-company';
 import { signIn } from '../playwright/flows';
 import { openPreviewPage, type PreviewPage } from '../playwright/preview-page';
+import { auditScreen } from './audit-screen';
 import { type Screenshot, writeContactSheet } from './contact-sheet';
+import { enlargeText } from './large-type';
 import type { ScenarioContext } from './scenario';
 import { takeScreenshot } from './take-screenshot';
 import type { Variant } from './variants';
@@ -60,7 +62,7 @@ export async function captureVariant({
   browser,
   previewUrl,
   firestore,
-  variant: { name: _name, ...pageOptions },
+  variant: { name: variantName, hasLargeType, ...pageOptions },
   outputDirectory,
   runScenario,
 }: CaptureOptions): Promise<boolean> {
@@ -93,7 +95,13 @@ export async function captureVariant({
   }
 
   async function capture(name: string): Promise<void> {
+    if (hasLargeType) {
+      await enlargeText(app.page);
+    }
     const png = await takeScreenshot(app.page);
+    for (const problem of await auditScreen(app.page)) {
+      console.warn(`  ${variantName} ${name}: ${problem}`);
+    }
     const number = String(screenshots.push({ name, png })).padStart(2, '0');
     await writeFile(path.join(outputDirectory, `${number}-${name}.png`), png);
   }

@@ -2,7 +2,7 @@ import type { PreviewPageOptions } from '../playwright/preview-page';
 
 export type Variant = Required<
   Pick<PreviewPageOptions, 'language' | 'colorScheme' | 'viewport'>
-> & { name: string };
+> & { name: string; hasLargeType?: boolean };
 
 const REGULAR_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -32,5 +32,12 @@ export const VARIANTS: readonly Variant[] = [
     language: 'ru',
     colorScheme: 'light',
     viewport: SMALL_PHONE,
+  },
+  {
+    name: 'large-type-390-de',
+    language: 'de',
+    colorScheme: 'light',
+    viewport: REGULAR_PHONE,
+    hasLargeType: true,
   },
 ];
