@@ -1,5 +1,6 @@
 import type { Services } from '../services/services';
 import type { Unsubscribe } from '../services/unsubscribe';
+import { startSubscriptionRetry } from './cache/subscription-retry';
 import { connectivityChanged } from './device/device-slice';
 import { startLiveTimer } from './live-timer/live-timer-sync';
 import { removeOrphanedPhotos } from './media/draft-photos';
@@ -27,6 +28,7 @@ export function startApp(store: AppStore, services: Services): Unsubscribe {
   const stopFunctions = [
     store.sender.start(),
     store.subscriptions.start(),
+    startSubscriptionRetry(store, store.subscriptions),
     startAutoLock(store, services),
     startPreferenceSync(store, services),
     startLiveTimer(store, services),
