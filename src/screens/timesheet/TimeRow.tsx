@@ -59,7 +59,7 @@ export function TimeRow({
             {detail}
           </AppText>
         ))}
-        <View style={styles.badges}>{badges} </View>
+        <View style={styles.badges}>{badges}</View>
       </View>
       {minutes !== undefined && (
         <AppText weight="medium" color="textMuted" style={styles.minutes}>
