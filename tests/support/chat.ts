@@ -5,8 +5,10 @@ import {
 } from '../../src/domain/schemas/chat';
 import type { User } from '../../src/domain/schemas/user';
 import { readDocuments, storeDocument } from './database';
-import { fillField, openTab, pressButton } from './flows';
+import { createCompany, createUser } from './factories';
+import { fillField, launchSignedInApp, openTab, pressButton } from './flows';
 import type { TestApp } from './test-app';
+import { waitUntil } from './wait-until';
 
 export function createOfficeThread(employee: User): Promise<ChatThread> {
   return storeDocument('chatThreads', {
@@ -51,4 +53,34 @@ export async function openThread(app: TestApp, title: string): Promise<void> {
 export async function sendText(app: TestApp, text: string): Promise<void> {
   await fillField(app, 'Message', text);
   await pressButton(app, 'Send');
+}
+
+export async function createChat() {
+  const company = await createCompany();
+  const [employee, dispatcher] = await Promise.all([
+    createUser(company),
+    createUser(company, { role: 'office', displayName: 'Sabine Roth' }),
+  ]);
+  return {
+    company,
+    employee,
+    dispatcher,
+    thread: await createOfficeThread(employee),
+  };
+}
+
+export async function launchInThread() {
+  const chat = await createChat();
+  const app = await launchSignedInApp(chat.employee);
+  await openThread(app, 'Office');
+  return { ...chat, app };
+}
+
+export async function waitForMessages(
+  thread: ChatThread,
+  expectedMessages: Partial<Message>[],
+): Promise<void> {
+  await waitUntil(async () =>
+    expect(await readMessages(thread)).toMatchObject(expectedMessages),
+  );
 }
