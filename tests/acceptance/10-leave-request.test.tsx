@@ -8,7 +8,7 @@ const COMMENT = 'We need everyone that week.';
 test('a vacation request is listed as requested, then as rejected with the comment', async () => {
   const { office, employee } = await createOfficeCompany();
   const employeeApp = await launchOnFixedDate(employee);
-  const officeApp = await launchAtInbox(office, 'Leave');
+  const officeApp = await launchAtInbox(office, 'Absences');
   await openTab(employeeApp, 'Me');
   await pressButton(employeeApp, 'Leave');
   await pressButton(employeeApp, 'Request leave');

@@ -237,7 +237,7 @@ describe('a cover request', () => {
     const app = await launchMorningApp(office);
     await openTab(app, 'Office');
     const taps = [
-      { role: 'radio', name: /^Leave/ },
+      { role: 'radio', name: /^Absences/ },
       { role: 'button', name: 'Affected shifts' },
       { role: 'button', name: 'Request cover' },
       { role: 'button', name: 'Ask 2 people' },

@@ -40,7 +40,7 @@ describe('leave', () => {
       status: 'approved',
     });
 
-    const app = await launchAtInbox(office, 'Leave');
+    const app = await launchAtInbox(office, 'Absences');
 
     expect(await app.findByText('5 working days')).toBeOnTheScreen();
     expect(
@@ -53,7 +53,7 @@ describe('leave', () => {
     const { office, employee, site } = await createOfficeCompany();
     await createShift(employee, site, { date: WEEK.from });
     await createAbsence(employee, { ...WEEK, type: 'sick' });
-    const app = await launchAtInbox(office, 'Leave');
+    const app = await launchAtInbox(office, 'Absences');
 
     await pressButton(app, 'Affected shifts');
 
@@ -171,7 +171,7 @@ test('the counts include undecided records only, and no before or after photos',
   const app = await launchAtInbox(office, 'Orders');
 
   expect(await app.findByRole('tab', { name: 'Office, 4' })).toBeOnTheScreen();
-  for (const name of ['Times', 'Leave 1', 'Orders 2', 'Reports 1']) {
+  for (const name of ['Times', 'Absences 1', 'Orders 2', 'Reports 1']) {
     expect(app.getByRole('radio', { name })).toBeOnTheScreen();
   }
 });

@@ -9,7 +9,7 @@ import {
 import { launchSignedInApp, openTab } from './flows';
 import type { TestApp } from './test-app';
 
-type InboxLabel = 'Times' | 'Leave' | 'Orders' | 'Reports';
+type InboxLabel = 'Times' | 'Absences' | 'Orders' | 'Reports';
 
 /** Creates a company with one site, the office user Sabine Roth and the employee Elif Kaya. */
 export async function createOfficeCompany(employeeFields: Partial<User> = {}) {
