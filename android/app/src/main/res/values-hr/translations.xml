@@ -1,4 +1,4 @@
 <!-- Written by `npm run generate:native`. Do not edit. -->
 <resources>
-    <string name="push_channel_name">Nachrichten und Anfragen</string>
+    <string name="push_channel_name">Poruke i upiti</string>
 </resources>
