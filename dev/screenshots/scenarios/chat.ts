@@ -58,9 +58,9 @@ async function captureOfficeChat({
   await app.pressButton(t('chat.newChat'));
   await app.waitForText(PEOPLE.arben.displayName);
   await capture('new-chat');
-  await app.fillField(t('chat.searchEmployee'), 'xyz');
+  await app.fillField(t('office.employees.search'), 'xyz');
   await capture('nobody-found');
-  await app.fillField(t('chat.searchEmployee'), 'arben');
+  await app.fillField(t('office.employees.search'), 'arben');
   await app.pressText(PEOPLE.arben.displayName);
   await app.waitForText(t('chat.writeFirst'));
   await capture('empty-thread');

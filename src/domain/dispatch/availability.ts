@@ -4,6 +4,7 @@ import type { Absence } from '../schemas/absence';
 import { MAX_COVER_RECIPIENT_COUNT } from '../schemas/cover-request';
 import type { Shift } from '../schemas/shift';
 import type { User } from '../schemas/user';
+import { sortByText } from '../sort-by-text';
 import { type DayTimes, isOvernight } from '../time/berlin-time';
 import { addDays, type DateRange } from '../time/calendar-date';
 import { groupItems } from './group-items';
@@ -70,11 +71,10 @@ export function listCandidates(
     shifts: readonly Shift[];
     absences: readonly Absence[];
   },
-  compareNames: (left: string, right: string) => number,
 ): Candidate[] {
   const shiftsByUser = groupItems(company.shifts, ({ userId }) => userId);
   const absencesByUser = groupItems(company.absences, ({ userId }) => userId);
-  return company.users
+  return sortByText(company.users, user => user.displayName)
     .filter(user => user.id !== target.userId)
     .map(user => {
       const shifts = shiftsByUser.get(user.id) ?? [];
@@ -94,8 +94,7 @@ export function listCandidates(
       (left, right) =>
         AVAILABILITY_RANKS[left.availability.kind] -
           AVAILABILITY_RANKS[right.availability.kind] ||
-        Number(right.worksAtSite) - Number(left.worksAtSite) ||
-        compareNames(left.user.displayName, right.user.displayName),
+        Number(right.worksAtSite) - Number(left.worksAtSite),
     );
 }
 

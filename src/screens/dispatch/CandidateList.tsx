@@ -1,11 +1,10 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { CardList } from '../../components/CardList';
-import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/SearchField';
+import { ListGroupCell } from '../../components/ListGroupCell';
 import { LoadState } from '../../components/LoadState';
 import type { Candidate } from '../../domain/dispatch/availability';
 import type { Shift } from '../../domain/schemas/shift';
@@ -13,7 +12,6 @@ import { createSearch } from '../../domain/search';
 import { useFormats } from '../../hooks/useFormats';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { QueryStatus } from '../../redux/cache/cache-selectors';
-import { radius } from '../../themes/tokens';
 import { OfflineNotice } from '../cover/OfflineNotice';
 import { ShiftHeading } from './ShiftHeading';
 
@@ -72,16 +70,12 @@ export function CandidateList({
       keyExtractor={({ user }) => user.id}
       ItemSeparatorComponent={null}
       renderItem={({ item, index }) => (
-        <Card
-          style={[
-            styles.row,
-            index === 0 && styles.firstRow,
-            index === matches.length - 1 && styles.lastRow,
-          ]}
+        <ListGroupCell
+          isFirst={index === 0}
+          isLast={index === matches.length - 1}
         >
-          {index > 0 && <Divider />}
           {renderRow(item, describeCandidate(item))}
-        </Card>
+        </ListGroupCell>
       )}
       ListHeaderComponent={
         <>
@@ -113,15 +107,3 @@ export function CandidateList({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { gap: 0, paddingVertical: 0, borderRadius: 0 },
-  firstRow: {
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  lastRow: {
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
-});

@@ -6,7 +6,6 @@ import {
 } from '../../domain/dispatch/availability';
 import type { Shift } from '../../domain/schemas/shift';
 import { listDates } from '../../domain/time/calendar-date';
-import { useLanguage } from '../../hooks/useLanguage';
 import { useQueries, useQuery } from '../../hooks/useQuery';
 import {
   combineStatuses,
@@ -24,7 +23,6 @@ export function useCandidates(shift: Shift): {
   status: QueryStatus;
 } {
   const { companyId, date } = shift;
-  const language = useLanguage();
   const users = useQuery(getActiveUsersQuery(companyId));
   const shifts = useQueries(
     listDates(getOverlapRange(shift)).map(day =>
@@ -43,24 +41,13 @@ export function useCandidates(shift: Shift): {
   const candidates = useMemo(
     () =>
       status === 'loaded'
-        ? listCandidates(
-            shift,
-            {
-              users: users.documents,
-              shifts: shifts.documents,
-              absences: absences.documents,
-            },
-            new Intl.Collator(language).compare,
-          )
+        ? listCandidates(shift, {
+            users: users.documents,
+            shifts: shifts.documents,
+            absences: absences.documents,
+          })
         : [],
-    [
-      absences.documents,
-      language,
-      shift,
-      shifts.documents,
-      status,
-      users.documents,
-    ],
+    [absences.documents, shift, shifts.documents, status, users.documents],
   );
   return { candidates, status };
 }
