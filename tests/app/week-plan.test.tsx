@@ -96,7 +96,7 @@ test('shows approved vacation and public holidays', async () => {
 
   const app = await launchAtWeekPlan(account);
 
-  expect(await app.findAllByText('Vacation')).toHaveLength(2);
+  expect(await app.findAllByText('Leave')).toHaveLength(2);
   expect(app.getByText(/^New Year/)).toBeOnTheScreen();
 });
 

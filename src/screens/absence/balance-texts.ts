@@ -15,7 +15,7 @@ export function getBalanceTexts(
   if (!entitlement) {
     return {
       value: formatDayNumber(approvedDayCount, language),
-      caption: t('absence.balance.approved'),
+      caption: t('absence.balance.approved', { count: approvedDayCount }),
     };
   }
   return {
