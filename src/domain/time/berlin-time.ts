@@ -1,5 +1,6 @@
 import moment from 'moment-timezone/moment-timezone';
 import { addDays } from './calendar-date';
+import { MINUTE_MS } from './units';
 import berlinZone from './berlin-zone.json';
 
 // The package's main entry would bundle every zone of the world.
@@ -20,8 +21,14 @@ export function getBerlinTimeOfDay(instant: number): string {
   return toBerlinMoment(instant).format('HH:mm');
 }
 
+/** Skips moment's slow text parser, because the office's list converts 1,000 shifts. */
 export function getBerlinInstant(date: string, timeOfDay: string): number {
-  return moment.tz(`${date}T${timeOfDay}`, TIME_ZONE).valueOf();
+  const zone = moment.tz.zone(TIME_ZONE);
+  if (!zone) {
+    throw new Error(`berlin-zone.json does not define the zone ${TIME_ZONE}`);
+  }
+  const localTimeAsUtc = Date.parse(`${date}T${timeOfDay}Z`);
+  return localTimeAsUtc + zone.parse(localTimeAsUtc) * MINUTE_MS;
 }
 
 export interface Interval {

@@ -1,6 +1,8 @@
 import moment from 'moment';
+import { DAY_MS } from './units';
 
 // A date is `YYYY-MM-DD` and a month `YYYY-MM`. The arithmetic runs in UTC, which has no clock changes.
+// A vacation balance visits each day of a year, so what it calls uses `Date`, which is faster than moment.
 
 /** Both ends are included. */
 export interface DateRange {
@@ -11,7 +13,7 @@ export interface DateRange {
 const DATE_FORMAT = 'YYYY-MM-DD';
 
 function parseDate(date: string): moment.Moment {
-  return moment.utc(date, DATE_FORMAT, 'en');
+  return moment.utc(Date.parse(date)).locale('en');
 }
 
 export function addDays(date: string, dayCount: number): string {
@@ -19,12 +21,16 @@ export function addDays(date: string, dayCount: number): string {
 }
 
 export function countDaysBetween(from: string, to: string): number {
-  return parseDate(to).diff(parseDate(from), 'days');
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 export function listDates({ from, to }: DateRange): string[] {
   const dayCount = Math.max(0, countDaysBetween(from, to) + 1);
-  return Array.from({ length: dayCount }, (_, index) => addDays(from, index));
+  return Array.from({ length: dayCount }, (_, index) =>
+    new Date(Date.parse(from) + index * DAY_MS)
+      .toISOString()
+      .slice(0, DATE_FORMAT.length),
+  );
 }
 
 export function isDateInRange(date: string, { from, to }: DateRange): boolean {
@@ -36,7 +42,7 @@ export function doRangesOverlap(left: DateRange, right: DateRange): boolean {
 }
 
 export function getIsoWeekday(date: string): number {
-  return parseDate(date).isoWeekday();
+  return ((new Date(date).getUTCDay() + 6) % 7) + 1;
 }
 
 export function getIsoWeekNumber(date: string): number {

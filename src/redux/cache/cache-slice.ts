@@ -1,7 +1,13 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
 import type { AnyDocument, CollectionName } from '../../domain/collections';
 import { getQueryKey, type Query } from '../../domain/query';
-import { type CacheState, createEmptyCache } from './cache-format';
+import { HOUR_MS } from '../../domain/time/units';
+import {
+  type CacheState,
+  createEmptyCache,
+  type LoadedQuery,
+} from './cache-format';
 import {
   mergeDelivered,
   mergeDocuments,
@@ -38,6 +44,22 @@ function replaceCollection(
     : { ...state, documents: { ...state.documents, [collection]: documents } };
 }
 
+/** Every change stores the whole cache, so an unchanged result renews `loadedAt` only once an hour. */
+function markQueryLoaded(
+  state: CacheState,
+  key: string,
+  result: LoadedQuery,
+): CacheState {
+  const previous = state.queries[key];
+  const isCurrent =
+    previous !== undefined &&
+    Math.abs(result.loadedAt - previous.loadedAt) < HOUR_MS &&
+    isEqual(result.ids, previous.ids);
+  return isCurrent
+    ? state
+    : { ...state, queries: { ...state.queries, [key]: result } };
+}
+
 // A plain reducer: Immer would proxy and freeze thousands of documents for one snapshot.
 const reducer: Reducer<CacheState> = (
   state = createEmptyCache(null),
@@ -49,21 +71,15 @@ const reducer: Reducer<CacheState> = (
   if (snapshotReceived.match(action)) {
     const { query, documents, userId, loadedAt } = action.payload;
     const { collection } = query;
-    return {
-      ...replaceCollection(
+    return markQueryLoaded(
+      replaceCollection(
         state,
         collection,
         mergeSnapshot(state.documents[collection], query, documents, userId),
       ),
-      queries: {
-        ...state.queries,
-        [getQueryKey(query)]: {
-          collection,
-          ids: documents.map(({ id }) => id),
-          loadedAt,
-        },
-      },
-    };
+      getQueryKey(query),
+      { collection, ids: documents.map(({ id }) => id), loadedAt },
+    );
   }
   if (storedRecordRead.match(action)) {
     const { collection, document } = action.payload;

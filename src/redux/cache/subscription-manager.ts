@@ -19,6 +19,8 @@ import {
 
 const FIRST_SNAPSHOT_TIMEOUT_MS = 10_000;
 const PRUNE_INTERVAL_MS = HOUR_MS;
+/** A new listener reads its whole result again, so an unused one waits for the user to come back. */
+export const UNUSED_LISTENER_TIMEOUT_MS = 60_000;
 
 export interface SubscriptionManager {
   /** Keeps the results of `query` in the cache current until the returned function is called. */
@@ -32,6 +34,7 @@ interface Subscription {
   query: Query;
   retainCount: number;
   close?: Unsubscribe;
+  unusedTimer?: ReturnType<typeof setTimeout>;
 }
 
 /** Shares one Firestore listener among all users of a query. */
@@ -102,6 +105,7 @@ export function createSubscriptionManager(
       onError(error) {
         clearTimeout(timeout);
         void handleError(key, error, owner);
+        closeIfUnused(key);
       },
     });
     return () => {
@@ -121,14 +125,30 @@ export function createSubscriptionManager(
   function closeIfUnused(key: string): void {
     const subscription = subscriptions.get(key);
     if (subscription?.retainCount === 0) {
+      clearTimeout(subscription.unusedTimer);
       subscription.close?.();
       subscriptions.delete(key);
       clearFailure(key);
     }
   }
 
+  /** A failed listener closes at once, so that opening its screen again retries it. */
+  function scheduleClose(key: string): void {
+    const subscription = subscriptions.get(key);
+    clearTimeout(subscription?.unusedTimer);
+    if (!account || key in store.getState().subscriptions) {
+      closeIfUnused(key);
+    } else if (subscription?.retainCount === 0) {
+      subscription.unusedTimer = setTimeout(
+        () => closeIfUnused(key),
+        UNUSED_LISTENER_TIMEOUT_MS,
+      );
+    }
+  }
+
   function switchAccount(activeAccount: Account | null): void {
     account = activeAccount;
+    [...subscriptions.keys()].forEach(closeIfUnused);
     subscriptions.forEach((subscription, key) =>
       restartListener(key, subscription),
     );
@@ -140,13 +160,14 @@ export function createSubscriptionManager(
       const subscription = subscriptions.get(key) ?? { query, retainCount: 0 };
       subscriptions.set(key, subscription);
       subscription.retainCount += 1;
+      clearTimeout(subscription.unusedTimer);
       if (!subscription.close) {
         restartListener(key, subscription);
       }
       return () => {
         subscription.retainCount -= 1;
         // Deferred: React releases a changed list of queries just before it retains most of them again.
-        void Promise.resolve().then(() => closeIfUnused(key));
+        void Promise.resolve().then(() => scheduleClose(key));
       };
     },
 

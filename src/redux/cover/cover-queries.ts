@@ -1,5 +1,6 @@
 import type { ListQueryOf } from '../../domain/query';
 import type { Shift } from '../../domain/schemas/shift';
+import { addDays, getWeekRange } from '../../domain/time/calendar-date';
 import type { Employee } from '../cache/employee-queries';
 
 const MAX_RECEIVED_REQUEST_COUNT = 100;
@@ -19,6 +20,16 @@ export function getReceivedCoverRequestsQuery({
     orderBy: ['date', 'desc'],
     limit: MAX_RECEIVED_REQUEST_COUNT,
   };
+}
+
+/** Leaves out earlier weeks, so that a cold start reads no history. Yesterday's shift can still be running. */
+export function getCurrentCoverRequestsQuery(
+  employee: Employee,
+  today: string,
+): ListQueryOf<'coverRequests'> {
+  const query = getReceivedCoverRequestsQuery(employee);
+  const { from } = getWeekRange(addDays(today, -1));
+  return { ...query, where: [...query.where, ['date', '>=', from]] };
 }
 
 /** For the office. Newest first. */

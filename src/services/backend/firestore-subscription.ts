@@ -3,6 +3,7 @@ import {
   type DocumentSnapshot,
   type Firestore,
   onSnapshot,
+  type QuerySnapshot,
 } from 'firebase/firestore';
 import {
   type CollectionName,
@@ -42,12 +43,27 @@ export function subscribeToQuery<Name extends CollectionName>(
     return [result.data];
   }
 
-  function reportSnapshots(
-    isFromCache: boolean,
-    snapshots: DocumentSnapshot[],
-  ): void {
-    if (!isFromCache) {
-      observer.onDocuments(snapshots.flatMap(parseSnapshot));
+  function reportDocument(snapshot: DocumentSnapshot): void {
+    if (!snapshot.metadata.fromCache) {
+      observer.onDocuments(parseSnapshot(snapshot));
+    }
+  }
+
+  // Only changed documents are parsed: in the office, one clock-in changes one of 1,000 entries.
+  const parsedDocuments = new Map<string, DocumentTypes[Name][]>();
+
+  function reportList(snapshot: QuerySnapshot): void {
+    for (const change of snapshot.docChanges()) {
+      parsedDocuments.delete(change.doc.id);
+    }
+    if (!snapshot.metadata.fromCache) {
+      observer.onDocuments(
+        snapshot.docs.flatMap(item => {
+          const parsed = parsedDocuments.get(item.id) ?? parseSnapshot(item);
+          parsedDocuments.set(item.id, parsed);
+          return parsed;
+        }),
+      );
     }
   }
 
@@ -59,14 +75,14 @@ export function subscribeToQuery<Name extends CollectionName>(
     return onSnapshot(
       doc(firestore, query.collection, query.id),
       LISTEN_OPTIONS,
-      snapshot => reportSnapshots(snapshot.metadata.fromCache, [snapshot]),
+      reportDocument,
       reportError,
     );
   }
   return onSnapshot(
     toFirestoreQuery(firestore, query),
     LISTEN_OPTIONS,
-    snapshot => reportSnapshots(snapshot.metadata.fromCache, snapshot.docs),
+    reportList,
     reportError,
   );
 }
