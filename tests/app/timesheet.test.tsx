@@ -1,7 +1,7 @@
 import { getBerlinInstant } from '../../src/domain/time/berlin-time';
 import { storeDocument } from '../support/database';
 import { createEmployeeWithShift, createTimeEntry } from '../support/factories';
-import { pressButton } from '../support/flows';
+import { openTab, pressButton } from '../support/flows';
 import {
   findTotal,
   launchOnFixedDate,
@@ -95,4 +95,14 @@ test('a month that was never loaded is shown as offline, not as empty', async ()
   await pressButton(app, 'Previous month');
 
   expect(await app.findByText('No internet')).toBeOnTheScreen();
+});
+
+test('Me says why the hours of a month that was never loaded are missing', async () => {
+  const { account } = await createEmployeeWithShift();
+  const app = await launchOnFixedDate(account);
+  app.device.goOffline();
+
+  await openTab(app, 'Me');
+
+  expect(await app.findByLabelText('November No internet')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { isCancelled } from '../../domain/calendar/shift-plan';
 import type { Site } from '../../domain/schemas/site';
 import { sortByText } from '../../domain/sort-by-text';
 import { getBerlinInterval } from '../../domain/time/berlin-time';
@@ -27,7 +28,7 @@ export function useDeliverySites(): DeliverySites {
   );
   const plan = useQueries(listPlanQueries(account, useToday()));
   const shifts = plan.documents
-    .filter(({ status }) => status !== 'cancelled')
+    .filter(shift => !isCancelled(shift))
     .map(shift => ({ siteId: shift.siteId, ...getBerlinInterval(shift) }))
     .sort((left, right) => left.start - right.start);
   const nextSiteId = shifts.find(({ end }) => end > now)?.siteId;

@@ -57,7 +57,7 @@ export function SummaryCards(): ReactElement {
   const account = useAccount();
   const month = getMonth(useToday());
   const year = getYear(month);
-  const { timesheet } = useTimesheet(account, month);
+  const { timesheet, status } = useTimesheet(account, month);
   const balance = useVacationBalance(account, year);
 
   return (
@@ -65,7 +65,9 @@ export function SummaryCards(): ReactElement {
       <SummaryCard
         title={formatMonthName(month)}
         value={timesheet ? formatDuration(timesheet.netMinutes) : undefined}
-        caption={t('me.hoursWorked')}
+        caption={t(
+          status === 'offline' ? 'common.offline.title' : 'me.hoursWorked',
+        )}
         onPress={() => navigation.navigate('Timesheet')}
       />
       <SummaryCard

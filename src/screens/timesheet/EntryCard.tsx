@@ -3,11 +3,12 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { WrapRow } from '../../components/WrapRow';
 import type { TimeEntry } from '../../domain/schemas/time-entry';
 import {
   findCorrection,
@@ -24,7 +25,6 @@ import { useNow } from '../../hooks/useNow';
 import { useDocument } from '../../hooks/useQuery';
 import { translateReason } from '../../i18n/entry-reasons';
 import { selectIsLocationMissing } from '../../redux/clock/clock-selectors';
-import { spacing } from '../../themes/tokens';
 import { CorrectButton } from './CorrectButton';
 import { DecisionNote } from './DecisionNote';
 import { EntryBadges } from './EntryBadges';
@@ -69,12 +69,12 @@ export function EntryCard({
         </AppText>
         {site && <AppText color="textMuted">{site.name}</AppText>}
       </View>
-      <View style={styles.badges}>
+      <WrapRow>
         <EntryBadges entryId={entry.id} entryState={entryState} hasDoneBadge />
         {isLocationMissing && (
           <Badge icon={MapPinOff} label={t('timesheet.noLocation')} />
         )}
-      </View>
+      </WrapRow>
       {hasNetTime && (
         <EntryCalculation entry={entry} countedMinutes={countedMinutes} />
       )}
@@ -117,7 +117,3 @@ export function EntryCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { WrapRow } from '../../components/WrapRow';
 import { useFormats } from '../../hooks/useFormats';
 import { useDocument } from '../../hooks/useQuery';
 import { CONTROL_HEIGHT, spacing } from '../../themes/tokens';
@@ -59,7 +60,7 @@ export function TimeRow({
             {detail}
           </AppText>
         ))}
-        <View style={styles.badges}>{badges}</View>
+        <WrapRow>{badges}</WrapRow>
       </View>
       {minutes !== undefined && (
         <AppText weight="medium" color="textMuted" style={styles.minutes}>
@@ -80,6 +81,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   minutes: { flexShrink: 0 },
 });
