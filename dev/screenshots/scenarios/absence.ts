@@ -23,7 +23,7 @@ async function captureLeave({
   await app.pressButton(t('timesheet.form.send'));
   await capture('leave-form-error');
   await app.pressButton(t('common.back'));
-  await app.pressButton(t('me.discard.confirm'));
+  await app.pressButton(t('common.discard.confirm'));
   await app.pressButton(t('common.back'));
 }
 
@@ -45,16 +45,39 @@ async function captureSickNote({
   await capture('sick-reported');
 }
 
+async function captureOfficeForms({
+  app,
+  t,
+  signIn,
+  capture,
+}: ScenarioContext): Promise<void> {
+  await signIn('sabine');
+  await app.openTab(t('common.tabs.office'));
+  await app.pressButton(t('office.employees.title'));
+  await app.fillField(t('office.employees.search'), 'kaya');
+  await app.pressButton(/^Elif Kaya/);
+  await app.pressButton(t('absence.titles.sick'));
+  await capture('office-sick-form');
+  await app.pressButton(t('common.back'));
+  await app.pressButton(new RegExp(`^${t('absence.titles.vacation')}`));
+  await capture('office-leave-form');
+}
+
 export async function runScenario(context: ScenarioContext): Promise<void> {
   const { app, t, signIn, signInToEmptyCompany, capture } = context;
   await signIn('elif');
   await app.openTab(t('common.tabs.me'));
   await captureLeave(context);
   await captureSickNote(context);
+  await captureOfficeForms(context);
 
   await signInToEmptyCompany('elif');
   await app.openTab(t('common.tabs.me'));
   await app.pressButton(t('absence.titles.vacation'));
   await app.waitForText(t('absence.empty.vacation'));
   await capture('leave-empty');
+  await app.goOffline();
+  await app.pressButton(t('common.previous.year'));
+  await app.waitForText(t('common.offline.title'));
+  await capture('leave-offline');
 }

@@ -15,7 +15,10 @@ export async function runScenario({
   await capture('me-bottom');
 
   await signInToEmptyCompany('elif');
+  await app.goOffline();
   await app.openTab(t('common.tabs.me'));
+  await capture('me-offline');
+  await app.goOnline();
   await app.waitForText('0:00');
   await capture('me-empty');
 }

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { getBerlinDate } from '../../../src/domain/time/berlin-time';
+import { HOUR_MS } from '../../../src/domain/time/units';
 import type { PreviewPage } from '../../playwright/preview-page';
 import type { ScenarioContext } from '../scenario';
 
@@ -71,7 +74,7 @@ async function captureForms({
   await capture('form-errors');
   await app.pressButton(t('common.back'));
   await capture('form-discard');
-  await app.pressButton(t('me.discard.confirm'));
+  await app.pressButton(t('common.discard.confirm'));
 }
 
 async function captureMissingShift({
@@ -88,6 +91,76 @@ async function captureMissingShift({
   await capture('month-unsent');
 }
 
+/** Adds what the demo company lacks to today: amended times, and a rejection. */
+async function addDecidedEntries({
+  firestore,
+  now,
+  getDemoCompany,
+}: ScenarioContext): Promise<void> {
+  const { companyId, logins } = await getDemoCompany();
+
+  async function addEntry(clockIn: number, decision: object): Promise<void> {
+    await firestore.doc(`timeEntries/${randomUUID()}`).set({
+      companyId,
+      userId: logins.elif.userId,
+      date: getBerlinDate(clockIn),
+      clockIn,
+      clockOut: clockIn + 2 * HOUR_MS,
+      breakMinutes: 0,
+      source: 'manual',
+      reason: 'Akku leer',
+      revision: 1,
+      recordedAt: now,
+      decidedAt: now,
+      decidedByName: 'Sabine Roth',
+      ...decision,
+    });
+  }
+
+  const clockIn = now - 5 * HOUR_MS;
+  await addEntry(clockIn, {
+    status: 'approved',
+    amendedTimes: { clockIn, clockOut: clockIn + HOUR_MS, breakMinutes: 15 },
+    officeComment: 'Laut Pförtner warst du um 02:02 fertig.',
+  });
+  await addEntry(now - 3 * HOUR_MS, {
+    status: 'rejected',
+    officeComment: 'Um diese Zeit war das Haus geschlossen.',
+  });
+}
+
+async function captureOfficeView(context: ScenarioContext): Promise<void> {
+  const { app, t, signIn, capture } = context;
+  await addDecidedEntries(context);
+  await signIn('sabine');
+  await app.openTab(t('common.tabs.office'));
+  await app.pressButton(t('office.employees.title'));
+  await app.fillField(t('office.employees.search'), 'kaya');
+  await app.pressButton(/^Elif Kaya/);
+  await app.pressText(t('timesheet.title'));
+  await app.waitForText(t('timesheet.worked'));
+  await capture('office-month');
+  await app.pressText(/^01:02/);
+  await capture('office-day-amended');
+  await app.scrollBy(1000);
+  await capture('office-day-rejected');
+  await app.pressButton(t('timesheet.addTime'));
+  await capture('office-form');
+}
+
+async function captureLoadStates({
+  app,
+  t,
+  capture,
+}: ScenarioContext): Promise<void> {
+  await app.updateSettings({ networkMode: 'stalled' });
+  await app.pressButton(t('common.previous.month'));
+  await capture('month-loading');
+  await app.goOffline();
+  await app.waitForText(t('common.offline.title'));
+  await capture('month-offline');
+}
+
 export async function runScenario(context: ScenarioContext): Promise<void> {
   const { app, t, signIn, signInToEmptyCompany, capture } = context;
   await signIn('elif');
@@ -98,6 +171,7 @@ export async function runScenario(context: ScenarioContext): Promise<void> {
   await app.pressButton(t('common.back'));
   await app.pressButton(t('timesheet.title'));
   await captureMissingShift(context);
+  await captureOfficeView(context);
 
   await signInToEmptyCompany('elif');
   await app.openTab(t('common.tabs.me'));
@@ -107,8 +181,5 @@ export async function runScenario(context: ScenarioContext): Promise<void> {
   await app.pressText('15');
   await capture('day-empty');
   await app.pressButton(t('common.back'));
-  await app.goOffline();
-  await app.pressButton(t('common.previous.month'));
-  await app.waitForText(t('common.offline.title'));
-  await capture('month-offline');
+  await captureLoadStates(context);
 }
