@@ -66,7 +66,7 @@ export async function runScenario(context: ScenarioContext): Promise<void> {
 
   await signIn('sabine');
   await app.openTab(t('common.tabs.office'));
-  await app.waitForText(t('office.actions.approve'));
+  await app.waitForText('Bürohaus Rheinufer');
   await capture('times');
 
   await app.pressButton(t('office.actions.amend'));
@@ -84,6 +84,7 @@ export async function runScenario(context: ScenarioContext): Promise<void> {
   await app.waitForText(t('timesheet.correctEnd'));
   await capture('forgotten-end');
   await captureScrolled('own-correction');
+  await captureScrolled('flagged-entries');
 
   for (const name of ['absences', 'orders', 'reports'] as const) {
     await openInbox(name);
@@ -102,7 +103,9 @@ export async function runScenario(context: ScenarioContext): Promise<void> {
   await capture('employees-no-match');
   await app.fillField(t('office.employees.search'), 'kaya');
   await app.pressButton(/^Elif Kaya/);
+  await app.waitForText(t('office.employee.contract'));
   await capture('employee');
+  await captureScrolled('employee-scrolled');
 
   await signInToEmptyCompany('sabine');
   await app.openTab(t('common.tabs.office'));

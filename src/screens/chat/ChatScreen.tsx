@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppRefreshControl } from '../../components/AppRefreshControl';
 import { Button } from '../../components/Button';
+import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadState } from '../../components/LoadState';
 import { Screen } from '../../components/Screen';
@@ -19,13 +18,14 @@ export function ChatScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const refresh = useRefresh();
+  const { onRefresh } = useRefresh();
   const isOffice = useAccount().role === 'office';
   const [officeThreadLimit, setOfficeThreadLimit] = useState(
     OFFICE_THREAD_PAGE_SIZE,
   );
   const { threads, status, hasMoreOfficeThreads } =
     useChatThreads(officeThreadLimit);
+  const isEmpty = threads.length === 0;
 
   function loadMoreThreads(): void {
     if (hasMoreOfficeThreads) {
@@ -36,7 +36,8 @@ export function ChatScreen(): ReactElement {
   return (
     <Screen
       title={t('common.tabs.chat')}
-      scrollable={threads.length === 0}
+      scrollable={isEmpty}
+      padded={isEmpty}
       headerAction={
         isOffice && (
           <Button
@@ -49,8 +50,8 @@ export function ChatScreen(): ReactElement {
         )
       }
     >
-      {threads.length === 0 ? (
-        <LoadState status={status} onRetry={refresh.onRefresh}>
+      {isEmpty ? (
+        <LoadState status={status} onRetry={onRefresh}>
           <EmptyState
             illustration="chat"
             title={t('chat.noMessages')}
@@ -60,7 +61,7 @@ export function ChatScreen(): ReactElement {
           />
         </LoadState>
       ) : (
-        <FlashList
+        <CardList
           data={threads}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
@@ -72,9 +73,6 @@ export function ChatScreen(): ReactElement {
               }
             />
           )}
-          // Otherwise a thread that moves to the top would land above the visible area.
-          maintainVisibleContentPosition={{ disabled: true }}
-          refreshControl={<AppRefreshControl {...refresh} />}
           onEndReached={loadMoreThreads}
         />
       )}

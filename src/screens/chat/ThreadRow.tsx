@@ -135,7 +135,6 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginBottom: spacing.sm,
   },
   picture: { width: 44, alignItems: 'center' },
   texts: { flex: 1, gap: 2 },

@@ -6,7 +6,8 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { useDocument } from '../../hooks/useQuery';
-import { spacing, TOUCH_TARGET } from '../../themes/tokens';
+import { useTheme } from '../../hooks/useTheme';
+import { radius, spacing, TOUCH_TARGET } from '../../themes/tokens';
 
 /** Below this width of the name, the badge moves to its own line. */
 const MIN_NAME_WIDTH = 112;
@@ -22,8 +23,9 @@ export function CardHeader({
   badge: BadgeProps;
 }): ReactNode {
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const { document: user } = useDocument('users', userId);
-  const name = user?.displayName ?? '…';
+  const name = user?.displayName ?? '';
 
   return (
     <AppPressable
@@ -31,10 +33,19 @@ export function CardHeader({
       onPress={() => navigation.navigate('Employee', { userId })}
       style={styles.header}
     >
-      <Avatar name={name} />
+      <Avatar name={name} tone={user ? 'primary' : 'neutral'} />
       <View style={styles.content}>
         <View style={styles.texts}>
-          <AppText weight="bold">{name}</AppText>
+          {user ? (
+            <AppText weight="bold">{name}</AppText>
+          ) : (
+            <View
+              style={[
+                styles.nameSkeleton,
+                { backgroundColor: colors.surfaceMuted },
+              ]}
+            />
+          )}
           {subtitle ? (
             <AppText variant="secondary" color="textMuted">
               {subtitle}
@@ -60,6 +71,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
+  },
+  nameSkeleton: {
+    width: MIN_NAME_WIDTH,
+    height: spacing.lg,
+    marginVertical: spacing.xs,
+    borderRadius: radius.full,
   },
   texts: { flexGrow: 1, flexBasis: MIN_NAME_WIDTH },
 });

@@ -14,9 +14,11 @@ import {
   getAmendedTimes,
   getTimeFields,
 } from '../../domain/decision-input';
-import { getInboxCollection } from '../../domain/inbox';
+import { getInboxCollection, type InboxRecord } from '../../domain/inbox';
+import { useFormats } from '../../hooks/useFormats';
 import { useDocument } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useServices';
+import type { Formats } from '../../i18n/formats';
 import { AmendedTimeFields } from './AmendedTimeFields';
 import { translateDecisionError } from './decision-errors';
 import type { DecisionRequest } from './decision-request';
@@ -27,6 +29,19 @@ interface DecisionSheetProps extends DecisionRequest {
   onClose(): void;
 }
 
+/** The date that the record's card shows, which the sheet covers. */
+function formatRecordDate(record: InboxRecord, formats: Formats): string {
+  if ('clockIn' in record) {
+    return formats.formatShortDate(record.date);
+  }
+  if ('from' in record) {
+    return formats.formatDateRange(record);
+  }
+  return formats.formatDateTime(
+    'lines' in record ? record.createdAt : record.takenAt,
+  );
+}
+
 export function DecisionSheet({
   record,
   decision,
@@ -34,6 +49,7 @@ export function DecisionSheet({
   onClose,
 }: DecisionSheetProps): ReactNode {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { clock } = useServices();
   const { document: owner } = useDocument('users', record.userId);
   const { document: latestRecord } = useDocument(
@@ -73,9 +89,9 @@ export function DecisionSheet({
     <BottomSheet
       visible={visible}
       title={actionLabel}
-      message={
-        owner && t('office.decision.commentHint', { name: owner.displayName })
-      }
+      message={[owner?.displayName, formatRecordDate(record, formats)]
+        .filter(Boolean)
+        .join(' · ')}
       onClose={onClose}
       footer={
         <ButtonRow>
@@ -112,6 +128,10 @@ export function DecisionSheet({
                 ? 'office.decision.comment'
                 : 'office.decision.optionalComment',
             )}
+            hint={
+              owner &&
+              t('office.decision.commentHint', { name: owner.displayName })
+            }
             multiline
             autoFocus={!entry}
             value={field.value}

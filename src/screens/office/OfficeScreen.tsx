@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Users from 'lucide-react-native/icons/users';
 import {
   type ReactElement,
@@ -9,21 +7,19 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppRefreshControl } from '../../components/AppRefreshControl';
 import { Button } from '../../components/Button';
+import { CardList } from '../../components/CardList';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadState } from '../../components/LoadState';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { INBOX_NAMES, type InboxName } from '../../domain/inbox';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRefresh } from '../../hooks/useRefresh';
 import { selectIsOnline } from '../../redux/device/device-selectors';
-import { CARD_GAP, SCREEN_MARGIN, spacing } from '../../themes/tokens';
+import { OfflineNotice } from '../cover/OfflineNotice';
 import { DaySummaryCard } from '../dispatch/DaySummaryCard';
 import type { DecisionRequest } from './decision-request';
 import { DecisionSheet } from './DecisionSheet';
@@ -34,7 +30,7 @@ import { useInbox } from './useInbox';
 export function OfficeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const refresh = useRefresh();
+  const { onRefresh } = useRefresh();
   const isOnline = useAppSelector(selectIsOnline);
   const [selectedName, setSelectedName] = useState<InboxName>('times');
   const { rows, status, getCount, loadNextPage } = useInbox(selectedName);
@@ -81,7 +77,7 @@ export function OfficeScreen(): ReactNode {
   }
 
   const listHeader = (
-    <View style={styles.header}>
+    <>
       <DaySummaryCard />
       <ChipGroup layout="scroll" role="radiogroup">
         {INBOX_NAMES.map(name => (
@@ -94,14 +90,12 @@ export function OfficeScreen(): ReactNode {
           />
         ))}
       </ChipGroup>
-      {!isOnline && status === 'loaded' && (
-        <Notice icon={CloudOff} message={t('office.offline')} />
-      )}
-    </View>
+      {status === 'loaded' && <OfflineNotice message={t('office.offline')} />}
+    </>
   );
 
   const emptyState = (
-    <LoadState status={status} size="compact" onRetry={refresh.onRefresh}>
+    <LoadState status={status} size="compact" onRetry={onRefresh}>
       <EmptyState
         illustration="inbox"
         size="compact"
@@ -134,18 +128,13 @@ export function OfficeScreen(): ReactNode {
       scrollable={false}
       padded={false}
     >
-      <FlashList
+      <CardList
         data={status === 'loaded' ? rows : []}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
-        renderItem={({ item }) => (
-          <View style={styles.row}>{renderRow(item)}</View>
-        )}
+        renderItem={({ item }) => renderRow(item)}
         ListHeaderComponent={listHeader}
-        ListEmptyComponent={<View style={styles.row}>{emptyState}</View>}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={<AppRefreshControl {...refresh} />}
-        contentContainerStyle={styles.list}
+        ListEmptyComponent={emptyState}
       />
       {request && (
         <DecisionSheet
@@ -158,13 +147,3 @@ export function OfficeScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingBottom: spacing.md },
-  header: {
-    gap: CARD_GAP,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: CARD_GAP,
-  },
-  row: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: CARD_GAP },
-});

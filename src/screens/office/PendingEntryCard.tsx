@@ -1,6 +1,6 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Replace from 'lucide-react-native/icons/replace';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
@@ -49,7 +49,7 @@ export function PendingEntryCard({
       <EntrySummary entry={entry} />
       {replacedEntry && (
         <FactRow
-          icon={Replace}
+          icon={ArrowLeftRight}
           text={t('timesheet.form.replaces', {
             times: `${formats.formatShortDate(replacedEntry.date)} · ${formatEntryTimes(replacedEntry, t, formats)}`,
           })}
