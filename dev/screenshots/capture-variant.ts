@@ -14,7 +14,7 @@ import {
   seedDemoCompany,
   seedEmptyCompany,
 } from '../demo/seed-demo-company';
-import { signIn } from '../playwright/flows';
+import { choosePin, submitCredentials } from '../playwright/flows';
 import { openPreviewPage, type PreviewPage } from '../playwright/preview-page';
 import { auditScreen } from './audit-screen';
 import { type Screenshot, writeContactSheet } from './contact-sheet';
@@ -24,6 +24,7 @@ import { takeScreenshot } from './take-screenshot';
 import type { Variant } from './variants';
 
 const START_TIME_OF_DAY = '06:02';
+const MAX_SIGN_IN_ATTEMPT_COUNT = 4;
 
 export interface CaptureOptions {
   browser: Browser;
@@ -50,6 +51,25 @@ async function eraseDevice(app: PreviewPage): Promise<void> {
   await app.page.goto(appUrl);
   await app.waitForDevice();
   await app.goOnline();
+}
+
+/** The Functions emulator handles the seed's triggers first, so a sign-in can exceed the app's timeout. */
+async function signInWithRetry(
+  app: PreviewPage,
+  login: DemoLogin,
+): Promise<void> {
+  const pinTitle = app.getByText(app.t('auth.pin.choose'));
+  const networkError = app.getByText(app.t('common.errors.network'));
+  for (let attempt = 0; attempt < MAX_SIGN_IN_ATTEMPT_COUNT; attempt++) {
+    await submitCredentials(app, login);
+    await networkError.waitFor({ state: 'hidden' });
+    await pinTitle.or(networkError).waitFor();
+    if (await pinTitle.isVisible()) {
+      break;
+    }
+  }
+  await choosePin(app);
+  await app.getTab(app.t('common.tabs.today')).waitFor();
 }
 
 function printPageErrors({ pageErrors, consoleErrors }: PreviewPage): void {
@@ -91,7 +111,7 @@ export async function captureVariant({
     await firestore
       .doc(`users/${login.userId}`)
       .update({ language: pageOptions.language });
-    await signIn(app, login);
+    await signInWithRetry(app, login);
   }
 
   async function capture(name: string): Promise<void> {
