@@ -1,6 +1,6 @@
-import { Portal } from '@gorhom/portal';
 import type { ReactElement } from 'react';
 import { ThemeProvider } from '../../themes/ThemeProvider';
+import { ModalPortal } from '../overlay/ModalPortal';
 import { PhotoViewerPanel } from './PhotoViewerPanel';
 
 interface PhotoViewerProps {
@@ -20,13 +20,16 @@ export function PhotoViewer({
     return null;
   }
   return (
-    <Portal>
-      <ThemeProvider colorScheme="dark">
-        <PhotoViewerPanel
-          initialIndex={panelProps.photoKeys.indexOf(openKey)}
-          {...panelProps}
-        />
-      </ThemeProvider>
-    </Portal>
+    <ModalPortal onClose={panelProps.onClose}>
+      {progress => (
+        <ThemeProvider colorScheme="dark">
+          <PhotoViewerPanel
+            initialIndex={panelProps.photoKeys.indexOf(openKey)}
+            opacity={progress}
+            {...panelProps}
+          />
+        </ThemeProvider>
+      )}
+    </ModalPortal>
   );
 }

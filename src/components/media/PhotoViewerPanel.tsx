@@ -1,17 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
-  BackHandler,
   Keyboard,
   ScrollView,
   StatusBar,
@@ -28,8 +21,6 @@ import { useTheme } from '../../hooks/useTheme';
 import { SCREEN_MARGIN, spacing, TOUCH_TARGET } from '../../themes/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
-import { useOverlay } from '../overlay/overlay-context';
-import { useEntranceProgress } from '../overlay/useEntranceProgress';
 import { MediaImage } from './MediaImage';
 
 const SCROLL_EVENT_INTERVAL_MS = 16;
@@ -38,6 +29,7 @@ interface PhotoViewerPanelProps {
   photoKeys: readonly string[];
   initialIndex: number;
   caption?: string;
+  opacity: Animated.Value;
   onClose(): void;
 }
 
@@ -45,33 +37,20 @@ export function PhotoViewerPanel({
   photoKeys,
   initialIndex,
   caption,
+  opacity,
   onClose,
 }: PhotoViewerPanelProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { registerOpenSheet } = useOverlay();
   const insets = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
-  const opacity = useEntranceProgress();
   const pager = useRef<ScrollView>(null);
   const [index, setIndex] = useState(initialIndex);
   const lastIndex = photoKeys.length - 1;
   const hasSeveralPhotos = lastIndex > 0;
   const background = { backgroundColor: colors.background };
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-
-  useEffect(() => registerOpenSheet(), [registerOpenSheet]);
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
-    );
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
 
   function getPositionLabel(photoIndex: number): string {
     return t('media.photoPosition', {
@@ -92,8 +71,6 @@ export function PhotoViewerPanel({
 
   return (
     <Animated.View
-      aria-modal
-      onAccessibilityEscape={onClose}
       style={[
         StyleSheet.absoluteFill,
         background,

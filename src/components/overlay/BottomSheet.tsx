@@ -1,4 +1,3 @@
-import { Portal } from '@gorhom/portal';
 import { NavigationContext } from '@react-navigation/native';
 import {
   useCallback,
@@ -6,6 +5,7 @@ import {
   useSyncExternalStore,
   type ReactElement,
 } from 'react';
+import { ModalPortal } from './ModalPortal';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 export interface BottomSheetProps extends SheetPanelProps {
@@ -46,8 +46,8 @@ export function BottomSheet({
     return null;
   }
   return (
-    <Portal>
-      <SheetPanel {...panelProps} />
-    </Portal>
+    <ModalPortal onClose={panelProps.onClose}>
+      {progress => <SheetPanel {...panelProps} progress={progress} />}
+    </ModalPortal>
   );
 }

@@ -8,7 +8,7 @@ import { Icon, type IconComponent } from '../Icon';
 import { ListRow } from '../ListRow';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 
-export interface SheetOption<Value> {
+interface SheetOption<Value> {
   value: Value;
   label: string;
   description?: string;

@@ -7,24 +7,29 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OverlayContext, type Overlay } from './overlay-context';
+import {
+  OpenModalIdsContext,
+  OverlayContext,
+  type Overlay,
+} from './overlay-context';
 import { Toast, type ToastContent } from './Toast';
 
-/** Hosts sheets and toasts. Unlike a native modal, they stay below later siblings such as the app lock. */
+/** Hosts sheets, the photo viewer and toasts. Unlike a native modal, they stay below later siblings such as the app lock. */
 export function OverlayProvider({
   children,
 }: {
   children: ReactNode;
 }): ReactElement {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const [openModalIds, setOpenModalIds] = useState<readonly string[]>([]);
   const [toast, setToast] = useState<ToastContent | null>(null);
   const hideToast = useCallback(() => setToast(null), []);
   const overlay = useMemo<Overlay>(
     () => ({
       showToast: (message, tone = 'primary') => setToast({ message, tone }),
-      registerOpenSheet: () => {
-        setOpenSheetCount(count => count + 1);
-        return () => setOpenSheetCount(count => count - 1);
+      registerModal: id => {
+        setOpenModalIds(ids => [...ids, id]);
+        return () =>
+          setOpenModalIds(ids => ids.filter(openId => openId !== id));
       },
     }),
     [],
@@ -35,7 +40,7 @@ export function OverlayProvider({
       <PortalProvider shouldAddRootHost={false}>
         <View style={styles.fill}>
           <View
-            aria-hidden={openSheetCount > 0}
+            aria-hidden={openModalIds.length > 0}
             collapsable={false}
             style={styles.fill}
           >
@@ -46,7 +51,9 @@ export function OverlayProvider({
             collapsable={false}
             style={[StyleSheet.absoluteFill, styles.host]}
           >
-            <PortalHost name="root" />
+            <OpenModalIdsContext value={openModalIds}>
+              <PortalHost name="root" />
+            </OpenModalIdsContext>
           </View>
           {toast && <Toast content={toast} onHide={hideToast} />}
         </View>

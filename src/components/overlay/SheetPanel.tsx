@@ -1,15 +1,7 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
-  BackHandler,
   Keyboard,
   KeyboardAvoidingView,
   PanResponder,
@@ -20,13 +12,16 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
-import { radius, spacing, TOUCH_TARGET } from '../../themes/tokens';
+import {
+  MOTION_DURATION_MS,
+  radius,
+  spacing,
+  TOUCH_TARGET,
+} from '../../themes/tokens';
 import type { Tone } from '../../themes/tones';
 import { AppText } from '../AppText';
 import type { IconComponent } from '../Icon';
 import { IconTile } from '../IconTile';
-import { useOverlay } from './overlay-context';
-import { useEntranceProgress } from './useEntranceProgress';
 
 const ENTRANCE_DISTANCE = 240;
 const CLOSING_DRAG_DISTANCE = 64;
@@ -51,27 +46,12 @@ export function SheetPanel({
   onClose,
   footer,
   children,
-}: SheetPanelProps): ReactElement {
+  progress,
+}: SheetPanelProps & { progress: Animated.Value }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { registerOpenSheet } = useOverlay();
-  const progress = useEntranceProgress();
   const [dragOffset] = useState(() => new Animated.Value(0));
-
-  useEffect(registerOpenSheet, [registerOpenSheet]);
-
-  // Subscribing only once keeps the topmost of several sheets first in BackHandler's order.
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
-    );
-    return () => subscription.remove();
-  }, []);
 
   const dragResponder = useMemo(
     () =>
@@ -81,10 +61,17 @@ export function SheetPanel({
         onPanResponderMove: (_, { dy }) => dragOffset.setValue(Math.max(0, dy)),
         onPanResponderTerminate: () => dragOffset.setValue(0),
         onPanResponderRelease: (_, { dy }) => {
-          dragOffset.setValue(0);
-          if (dy > CLOSING_DRAG_DISTANCE) {
+          const isClosing = dy > CLOSING_DRAG_DISTANCE;
+          if (isClosing) {
             onClose();
           }
+          // The owner may keep the sheet open, so the offset also returns after a closing drag.
+          Animated.timing(dragOffset, {
+            toValue: 0,
+            delay: isClosing ? MOTION_DURATION_MS : 0,
+            duration: MOTION_DURATION_MS,
+            useNativeDriver: true,
+          }).start();
         },
       }),
     [dragOffset, onClose],
@@ -102,12 +89,14 @@ export function SheetPanel({
     [dragOffset, progress],
   );
 
+  const opacity = useMemo(
+    () =>
+      progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [0, 1, 1] }),
+    [progress],
+  );
+
   return (
-    <View
-      aria-modal
-      onAccessibilityEscape={onClose}
-      style={StyleSheet.absoluteFill}
-    >
+    <>
       <Animated.View
         style={[
           StyleSheet.absoluteFill,
@@ -133,6 +122,7 @@ export function SheetPanel({
             {
               backgroundColor: colors.surface,
               paddingBottom: insets.bottom + spacing.lg,
+              opacity,
               transform: [{ translateY }],
             },
           ]}
@@ -164,7 +154,7 @@ export function SheetPanel({
           ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
-    </View>
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
@@ -11,12 +11,14 @@ import {
   radius,
   SCREEN_MARGIN,
   spacing,
+  TOUCH_TARGET,
 } from '../../themes/tokens';
 import { tones, type Tone } from '../../themes/tones';
 import { AppText } from '../AppText';
 import { Icon, type IconComponent } from '../Icon';
-import { useEntranceProgress } from './useEntranceProgress';
+import { useTransitionProgress } from './useTransitionProgress';
 
+const HEADER_HEIGHT = TOUCH_TARGET + spacing.lg;
 const MIN_DURATION_MS = 4000;
 const DURATION_PER_CHARACTER_MS = 90;
 
@@ -36,11 +38,14 @@ interface ToastProps {
   onHide(): void;
 }
 
-/** Appears at the top, where it covers neither the main action nor the keyboard, and passes touches through. */
+/** Appears below the header, clear of the back button, the main action and the keyboard. It passes touches through. */
 export function Toast({ content, onHide }: ToastProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const progress = useEntranceProgress();
+  const [expiredContent, setExpiredContent] = useState<ToastContent | null>(
+    null,
+  );
+  const progress = useTransitionProgress(content !== expiredContent, onHide);
   const { container, foreground } = tones[content.tone];
 
   useEffect(() => {
@@ -49,13 +54,13 @@ export function Toast({ content, onHide }: ToastProps): ReactElement {
       MIN_DURATION_MS,
       content.message.length * DURATION_PER_CHARACTER_MS,
     );
-    const timer = setTimeout(onHide, durationMs);
+    const timer = setTimeout(() => setExpiredContent(content), durationMs);
     return () => clearTimeout(timer);
-  }, [content, onHide]);
+  }, [content]);
 
   const translateY = progress.interpolate({
     inputRange: [0, 1],
-    outputRange: [-(insets.top + CONTROL_HEIGHT), 0],
+    outputRange: [-spacing.lg, 0],
   });
   return (
     <Animated.View
@@ -64,7 +69,8 @@ export function Toast({ content, onHide }: ToastProps): ReactElement {
       style={[
         styles.toast,
         {
-          top: insets.top + spacing.xs,
+          top: insets.top + HEADER_HEIGHT,
+          opacity: progress,
           backgroundColor: colors[container],
           transform: [{ translateY }],
         },

@@ -6,10 +6,13 @@ export type ShowToast = (message: string, tone?: Tone) => void;
 export interface Overlay {
   showToast: ShowToast;
   /** Hides the content from screen readers until the returned function is called. */
-  registerOpenSheet(): () => void;
+  registerModal(id: string): () => void;
 }
 
 export const OverlayContext = createContext<Overlay | null>(null);
+
+/** The ids of the open modals, the topmost last. */
+export const OpenModalIdsContext = createContext<readonly string[]>([]);
 
 export function useOverlay(): Overlay {
   const overlay = useContext(OverlayContext);

@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { BackHandler } from 'react-native';
@@ -6,11 +12,13 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { useToast } from '../../hooks/useToast';
 import { getTranslator } from '../../i18n/translator';
 import { Button } from '../Button';
+import { BottomSheet } from './BottomSheet';
 import { ConfirmSheet } from './ConfirmSheet';
 import { OverlayProvider } from './OverlayProvider';
 
 function DeleteAction() {
   const [isOpen, setIsOpen] = useState(false);
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
   const showToast = useToast();
   return (
     <>
@@ -21,6 +29,13 @@ function DeleteAction() {
         confirmLabel="Yes"
         onConfirm={() => showToast('Deleted')}
         onClose={() => setIsOpen(false)}
+      >
+        <Button label="Help" onPress={() => setIsHelpOpen(true)} />
+      </ConfirmSheet>
+      <BottomSheet
+        visible={isHelpOpen}
+        title="About deleting"
+        onClose={() => setIsHelpOpen(false)}
       />
     </>
   );
@@ -67,6 +82,37 @@ it("closes the sheet on Android's back button", () => {
   });
 
   expect(screen.queryByText('Delete the photo?')).toBeNull();
+});
+
+it('unmounts a cancelled sheet after its closing animation', async () => {
+  renderOpenSheet();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  await waitFor(() =>
+    expect(
+      screen.queryAllByText('Delete the photo?', {
+        includeHiddenElements: true,
+      }).length,
+    ).toBe(0),
+  );
+});
+
+it('exposes only the topmost of two sheets to screen readers', () => {
+  renderOpenSheet();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Help' }));
+
+  expect(screen.getByRole('heading')).toHaveTextContent('About deleting');
+});
+
+it('exposes the lower sheet again after the topmost closes', () => {
+  renderOpenSheet();
+  fireEvent.press(screen.getByRole('button', { name: 'Help' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Delete the photo?');
 });
 
 it('exposes a toast to screen readers while a sheet is open', () => {

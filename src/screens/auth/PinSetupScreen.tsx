@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { openApp } from '../../redux/session/pin-thunks';
 import { BiometricOffer } from './BiometricOffer';
 import { NewPinEntry } from './NewPinEntry';
 import { useBiometric } from './useBiometric';
-import { useHardwareBack } from './useHardwareBack';
 
 export function PinSetupScreen(): ReactElement {
   const dispatch = useAppDispatch();

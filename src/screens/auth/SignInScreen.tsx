@@ -16,6 +16,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useLanguage } from '../../hooks/useLanguage';
 import { LANGUAGE_NAMES } from '../../i18n/language-names';
 import { selectIsOnline } from '../../redux/device/device-selectors';
@@ -24,7 +25,6 @@ import { iconSize, spacing } from '../../themes/tokens';
 import { LanguageSheet } from '../settings/LanguageSheet';
 import { SignInForm } from './SignInForm';
 import { UnsentTimes } from './UnsentTimes';
-import { useHardwareBack } from './useHardwareBack';
 
 interface SignInScreenProps {
   /** Why a known user must sign in again. */

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useRunAction } from '../../hooks/useRunAction';
 import { openApp, unlockWithBiometrics } from '../../redux/session/pin-thunks';
 import { selectCurrentUser } from '../../redux/session/session-selectors';
 import { PinEntry } from './PinEntry';
 import { useBiometric } from './useBiometric';
 import { useCurrentPinCheck } from './useCurrentPinCheck';
-import { useHardwareBack } from './useHardwareBack';
 
 export function UnlockScreen({
   onForgotPin,

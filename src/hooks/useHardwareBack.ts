@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Consumes Android's back button, so that it never reaches the covered navigator. Without `onBack`, it leaves the app. */
+/** Consumes Android's back button, so that it never reaches the navigator. Without `onBack`, it leaves the app. */
 export function useHardwareBack(onBack?: () => void): void {
   const handleBackPress = useEffectEvent(() => {
     if (onBack) {
@@ -12,6 +12,7 @@ export function useHardwareBack(onBack?: () => void): void {
     return true;
   });
 
+  // BackHandler calls the latest subscriber first, so a render must not subscribe again.
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
       handleBackPress(),
