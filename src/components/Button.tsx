@@ -27,6 +27,10 @@ export interface ButtonProps {
   trailingIcon?: IconComponent;
   loading?: boolean;
   disabled?: boolean;
+  /** Ignores presses like `disabled`, but keeps the colours. For a state too short to show. */
+  inert?: boolean;
+  /** Shows `icon` alone. Screen readers still read `label`. */
+  iconOnly?: boolean;
   /** Replaces `label` for screen readers where several buttons share it. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -41,6 +45,8 @@ export function Button({
   trailingIcon,
   loading = false,
   disabled = false,
+  inert = false,
+  iconOnly = false,
   accessibilityLabel,
   style,
 }: ButtonProps): ReactElement {
@@ -52,7 +58,7 @@ export function Button({
     <AppPressable
       aria-label={accessibilityLabel ?? label}
       aria-busy={loading}
-      disabled={disabled || loading}
+      disabled={disabled || loading || inert}
       onPress={() => onPress()}
       style={[
         styles.button,
@@ -63,14 +69,16 @@ export function Button({
     >
       {loading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {!loading && icon && <Icon icon={icon} color={foreground} />}
-      <AppText
-        variant={isLarge ? 'buttonLarge' : 'button'}
-        weight={disabled ? 'medium' : 'bold'}
-        color={foreground}
-        align="center"
-      >
-        {label}
-      </AppText>
+      {!iconOnly && (
+        <AppText
+          variant={isLarge ? 'buttonLarge' : 'button'}
+          weight={disabled ? 'medium' : 'bold'}
+          color={foreground}
+          align="center"
+        >
+          {label}
+        </AppText>
+      )}
       {trailingIcon && <Icon icon={trailingIcon} color={foreground} />}
     </AppPressable>
   );

@@ -144,6 +144,17 @@ describe('Start', () => {
     expect(await readEntries(account)).toHaveLength(1);
   });
 
+  test('ignores a second tap that lands on End', async () => {
+    const { app } = await launchWithShift();
+    await startFirstShift(app);
+    await endShift(app);
+    fireEvent.press(await app.findByRole('button', { name: 'Start again' }));
+
+    fireEvent.press(app.getByRole('button', { name: 'End' }));
+
+    expect(app.getByRole('timer')).toBeOnTheScreen();
+  });
+
   test('is disabled on a second shift while the first is running', async () => {
     const { app, account, site } = await launchWithShift();
     await startFirstShift(app);
@@ -181,6 +192,18 @@ describe('Start', () => {
 });
 
 describe('a running entry', () => {
+  test('a double tap on Break leaves the break open', async () => {
+    const { app } = await launchWithShift();
+    await startFirstShift(app);
+    fireEvent.press(
+      await app.findByRole('button', { name: 'Break', disabled: false }),
+    );
+
+    fireEvent.press(app.getByRole('button', { name: 'Resume' }));
+
+    expect(app.getByText(/^On a break since/)).toBeOnTheScreen();
+  });
+
   test('End closes an open break, and the summary shows the net time', async () => {
     const { app, account } = await launchWithShift();
     await app.findByRole('button', { name: 'Start' });

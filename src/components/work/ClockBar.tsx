@@ -11,9 +11,6 @@ import { ClockButtons } from './ClockButtons';
 import { StartButton } from './StartButton';
 import { WorkTimer } from './WorkTimer';
 
-/** Below this width, the buttons move under the timer. */
-const MIN_BUTTONS_WIDTH = 236;
-
 /** A screen's footer: Start, or the timer with Break and End while `shift` is running. */
 export function ClockBar({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +21,7 @@ export function ClockBar({ shift }: { shift: Shift }): ReactNode {
   return (
     <View style={styles.bar}>
       <View>
-        <AppText variant="secondary" color="textMuted">
+        <AppText variant="caption" color="textMuted">
           {t(findOpenBreak(entry) ? 'today.onBreak' : 'today.workingTime')}
         </AppText>
         <WorkTimer entry={entry} variant="heading" />
@@ -41,8 +38,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.lg,
+    columnGap: spacing.md,
     rowGap: spacing.sm,
   },
-  buttons: { flexGrow: 1, flexBasis: MIN_BUTTONS_WIDTH },
+  buttons: { flexGrow: 1, maxWidth: '100%' },
 });

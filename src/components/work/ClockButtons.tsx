@@ -5,13 +5,19 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { TimeEntry } from '../../domain/schemas/time-entry';
 import { findOpenBreak } from '../../domain/working-time/clock-events';
 import { useIsOverMaxDuration } from '../../hooks/useIsOverMaxDuration';
 import { useRunAction } from '../../hooks/useRunAction';
 import { requestShiftEnd, toggleBreak } from '../../redux/clock/clock-thunks';
+import { spacing } from '../../themes/tokens';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
+import { useIsCoolingDown } from './useIsCoolingDown';
+
+/** Below this window width, a footer has room for the label of the main action only. */
+const MIN_WIDTH_FOR_BOTH_LABELS = 380;
 
 interface ClockButtonsProps {
   entry: TimeEntry;
@@ -29,7 +35,11 @@ export function ClockButtons({
   const runAction = useRunAction();
   const isForgotten = useIsOverMaxDuration(entry);
   const isOnBreak = findOpenBreak(entry) !== undefined;
+  // These buttons replace Start in the same position, so a double tap would otherwise press them.
+  const isCoolingDown = useIsCoolingDown(`${entry.id}/${isOnBreak}`);
+  const { width, fontScale } = useWindowDimensions();
   const isOnCard = placement === 'card';
+  const isCompact = !isOnCard && width / fontScale < MIN_WIDTH_FOR_BOTH_LABELS;
   const mainVariant = isOnCard ? 'accent' : 'primary';
   const otherVariant = isOnCard ? 'onInverse' : 'secondary';
   const size = isOnCard ? 'large' : 'medium';
@@ -41,7 +51,7 @@ export function ClockButtons({
   if (isForgotten) {
     return (
       <Button
-        label={t('today.correctEnd')}
+        label={t('timesheet.correctEnd')}
         icon={Pencil}
         variant={mainVariant}
         size={size}
@@ -49,31 +59,55 @@ export function ClockButtons({
       />
     );
   }
+
+  const mainProps = { variant: mainVariant, style: styles.growing } as const;
+  const otherProps = { variant: otherVariant, iconOnly: isCompact } as const;
+  const breakButton = (
+    <Button
+      {...(isOnBreak ? mainProps : otherProps)}
+      label={t(isOnBreak ? 'today.resume' : 'today.break')}
+      icon={isOnBreak ? Play : Coffee}
+      size={size}
+      inert={isCoolingDown}
+      onPress={() => runAction(toggleBreak())}
+    />
+  );
+  const endButton = (
+    <Button
+      {...(isOnBreak ? otherProps : mainProps)}
+      label={t('today.end')}
+      icon={CircleStop}
+      size={size}
+      inert={isCoolingDown}
+      onPress={() => runAction(requestShiftEnd())}
+    />
+  );
+
+  if (!isOnCard) {
+    return (
+      <View style={styles.bar}>
+        {breakButton}
+        {endButton}
+      </View>
+    );
+  }
   return (
     <>
       <ButtonRow>
-        <Button
-          label={t(isOnBreak ? 'today.resume' : 'today.break')}
-          icon={isOnBreak ? Play : Coffee}
-          variant={isOnBreak ? mainVariant : otherVariant}
-          size={size}
-          onPress={() => runAction(toggleBreak())}
-        />
-        <Button
-          label={t('today.end')}
-          icon={CircleStop}
-          variant={isOnBreak ? otherVariant : mainVariant}
-          size={size}
-          onPress={() => runAction(requestShiftEnd())}
-        />
+        {breakButton}
+        {endButton}
       </ButtonRow>
-      {isOnCard && (
-        <Button
-          label={t('today.correctEnd')}
-          variant="onInverseText"
-          onPress={openCorrection}
-        />
-      )}
+      <Button
+        label={t('timesheet.correctEnd')}
+        variant="onInverseText"
+        inert={isCoolingDown}
+        onPress={openCorrection}
+      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: spacing.sm },
+  growing: { flexGrow: 1, flexShrink: 1 },
+});
