@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { PRESSED_OPACITY } from '../themes/tokens';
 
-export interface AppPressableProps extends Omit<PressableProps, 'style'> {
+interface AppPressableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 

@@ -20,6 +20,8 @@ interface CheckboxProps {
   description?: string;
   /** Shown above the label. */
   badge?: BadgeProps;
+  /** For a task, which needs no more attention once it is checked. */
+  isMutedWhenChecked?: boolean;
   disabled?: boolean;
 }
 
@@ -30,6 +32,7 @@ export function Checkbox({
   onChange,
   description,
   badge,
+  isMutedWhenChecked = false,
   disabled = false,
 }: CheckboxProps): ReactElement {
   const { colors } = useTheme();
@@ -56,7 +59,9 @@ export function Checkbox({
       </View>
       <View style={styles.texts}>
         {badge && <Badge {...badge} />}
-        <AppText color={checked ? 'textMuted' : 'text'}>{label}</AppText>
+        <AppText color={checked && isMutedWhenChecked ? 'textMuted' : 'text'}>
+          {label}
+        </AppText>
         {description ? (
           <AppText variant="secondary" color="textMuted">
             {description}

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../themes/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Illustration } from './illustrations/Illustration';
 import type { IllustrationName } from './illustrations/motifs';
+
+/** Below this window height, the regular size would push the action off the screen. */
+const MIN_REGULAR_HEIGHT = 660;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -23,9 +26,10 @@ export function EmptyState({
   action,
   size = 'regular',
 }: EmptyStateProps): ReactElement {
-  const isCompact = size === 'compact';
+  const { height } = useWindowDimensions();
+  const isCompact = size === 'compact' || height < MIN_REGULAR_HEIGHT;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compact]}>
       <Illustration name={illustration} size={isCompact ? 112 : 160} />
       <AppText
         role="heading"
@@ -54,6 +58,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  compact: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
   text: { maxWidth: '100%' },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xxl },
 });

@@ -1,6 +1,6 @@
 import type { ColorName } from '../themes/colors';
 
-export interface ButtonColorNames {
+interface ButtonColorNames {
   container?: ColorName;
   foreground: ColorName;
 }

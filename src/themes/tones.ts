@@ -1,6 +1,6 @@
 import type { ColorName } from './colors';
 
-export interface ToneColorNames {
+interface ToneColorNames {
   container: ColorName;
   foreground: ColorName;
 }

@@ -31,7 +31,9 @@ async function captureDamageForm({
   await app.pressButton(t('common.close'));
   await app.pressButton(t('common.back'));
   await capture('discard');
-  await app.page.getByRole('button', { name: t('me.discard.cancel') }).click();
+  await app.page
+    .getByRole('button', { name: t('common.discard.cancel') })
+    .click();
   await app.goOffline();
   await app.pressButton(t('reports.form.submit'));
   await app.getByText(t('reports.form.savedOffline')).waitFor();

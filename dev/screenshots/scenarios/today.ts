@@ -18,7 +18,7 @@ export async function runScenario({
   await capture('empty-company');
 
   await signIn('elif');
-  await app.waitForText(t('today.recordDamage'));
+  await app.waitForText(t('reports.recordDamage'));
   await capture('before-start');
 
   await app.pressButton(t('today.start'));

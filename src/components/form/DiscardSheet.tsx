@@ -11,10 +11,10 @@ export function DiscardSheet({ guard }: { guard: DiscardGuard }): ReactElement {
       visible={guard.isAsking}
       destructive
       icon={Trash}
-      title={t('me.discard.title')}
-      message={t('me.discard.message')}
-      confirmLabel={t('me.discard.confirm')}
-      cancelLabel={t('me.discard.cancel')}
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
       onConfirm={guard.discardInput}
       onClose={guard.keepInput}
     />

@@ -45,6 +45,7 @@ export function TaskRow({
       <Checkbox
         label={task.title}
         checked={isDone}
+        isMutedWhenChecked
         disabled={isReadOnly}
         badge={
           task.isSpecialRequest

@@ -20,7 +20,7 @@ import { useRunAction } from '../../hooks/useRunAction';
 import type { Formats } from '../../i18n/formats';
 import type { QueueEntry } from '../../redux/queue/queue-selectors';
 import { retryRecord } from '../../redux/queue/queue-thunks';
-import { CARD_GAP, spacing } from '../../themes/tokens';
+import { spacing } from '../../themes/tokens';
 
 const ICONS = {
   timeEntries: Clock,
@@ -115,6 +115,5 @@ const styles = StyleSheet.create({
   card: {
     paddingVertical: spacing.xs,
     gap: spacing.sm,
-    marginBottom: CARD_GAP,
   },
 });

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { ConfirmSheet } from '../../components/overlay/ConfirmSheet';
@@ -35,6 +35,7 @@ export function SendQueueScreen(): ReactNode {
     null,
   );
 
+  const isEmpty = entries.length === 0 && !hasDamagedItems;
   const failedFirst = [...entries].sort(
     (left, right) =>
       Number(right.syncState === 'failed') -
@@ -48,20 +49,8 @@ export function SendQueueScreen(): ReactNode {
     setRecordKeyToDiscard(null);
   }
 
-  return (
-    <Screen
-      title={t('sync.title')}
-      scrollable={false}
-      footer={
-        hasWaitingItems && (
-          <Button
-            label={t('sync.sendNow')}
-            loading={refreshing}
-            onPress={onRefresh}
-          />
-        )
-      }
-    >
+  const notices = (
+    <>
       {hasDamagedItems && (
         <Notice
           tone="danger"
@@ -80,8 +69,27 @@ export function SendQueueScreen(): ReactNode {
           message={t('sync.explanation')}
         />
       )}
-      {entries.length > 0 && (
-        <FlashList
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('sync.title')}
+      scrollable={isEmpty}
+      padded={isEmpty}
+      footer={
+        hasWaitingItems && (
+          <Button
+            label={t('sync.sendNow')}
+            loading={refreshing}
+            onPress={onRefresh}
+          />
+        )
+      }
+    >
+      {!isEmpty && (
+        <CardList
+          ListHeaderComponent={notices}
           data={failedFirst}
           keyExtractor={({ recordKey }) => recordKey}
           renderItem={({ item }) => (
@@ -92,7 +100,7 @@ export function SendQueueScreen(): ReactNode {
           )}
         />
       )}
-      {entries.length === 0 && !hasDamagedItems && (
+      {isEmpty && (
         <EmptyState
           illustration="inbox"
           title={t('sync.empty.title')}

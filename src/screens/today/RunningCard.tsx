@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Coffee from 'lucide-react-native/icons/coffee';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,8 +27,8 @@ import { useIsOverMaxDuration } from '../../hooks/useIsOverMaxDuration';
 import { useDocument } from '../../hooks/useQuery';
 import { useShiftProgress } from '../../hooks/useShiftProgress';
 import { selectDocument } from '../../redux/cache/cache-selectors';
-import { selectIsLocationMissing } from '../../redux/clock/clock-selectors';
 import { spacing, TOUCH_TARGET } from '../../themes/tokens';
+import { NoLocationBadge } from './NoLocationBadge';
 
 /** `shift` is missing if it was reassigned after Start. */
 function SiteLink({
@@ -88,9 +87,6 @@ export function RunningCard({
   const shift = useAppSelector(state =>
     selectDocument(state, 'shifts', entry.shiftId),
   );
-  const isLocationMissing = useAppSelector(state =>
-    selectIsLocationMissing(state, entry),
-  );
   const isForgotten = useIsOverMaxDuration(entry);
   const openBreak = findOpenBreak(entry);
   const breakMinutes = calculateWorkingTime({
@@ -132,13 +128,7 @@ export function RunningCard({
               ? t('today.workingTimeWithBreak', { minutes: breakMinutes })
               : t('today.workingTime')}
           </AppText>
-          {isLocationMissing && (
-            <Badge
-              tone="inverse"
-              icon={MapPinOff}
-              label={t('timesheet.noLocation')}
-            />
-          )}
+          <NoLocationBadge entry={entry} />
         </WrapRow>
       </View>
       <SiteLink siteId={entry.siteId} shift={shift} />

@@ -120,7 +120,7 @@ export function ShiftCard({
         {isActive && <StartButton shift={shift} isMainAction={isNext} />}
         {isNext && (
           <Button
-            label={t('today.recordDamage')}
+            label={t('reports.recordDamage')}
             icon={Camera}
             variant="text"
             style={styles.textButton}

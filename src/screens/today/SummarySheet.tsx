@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Coffee from 'lucide-react-native/icons/coffee';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
@@ -18,8 +16,8 @@ import { needsCorrection } from '../../domain/working-time/counted-time';
 import { calculateWorkingTime } from '../../domain/working-time/net-time';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormats } from '../../hooks/useFormats';
-import { selectIsLocationMissing } from '../../redux/clock/clock-selectors';
 import { selectSyncState } from '../../redux/queue/queue-selectors';
+import { NoLocationBadge } from './NoLocationBadge';
 
 export function SummarySheet({
   entry,
@@ -31,9 +29,6 @@ export function SummarySheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatHours, formatTimeRange } = useFormats();
-  const isLocationMissing = useAppSelector(state =>
-    selectIsLocationMissing(state, entry),
-  );
   const isSent = useAppSelector(
     state => selectSyncState(state, 'timeEntries', entry.id) === 'synced',
   );
@@ -64,13 +59,7 @@ export function SummarySheet({
             <AppText variant="secondary" color="onInverseSurfaceMuted">
               {t('today.workingTime')}
             </AppText>
-            {isLocationMissing && (
-              <Badge
-                tone="inverse"
-                icon={MapPinOff}
-                label={t('timesheet.noLocation')}
-              />
-            )}
+            <NoLocationBadge entry={entry} />
           </WrapRow>
           <AppText variant="display" color="onInverseSurface">
             {formatHours(netMinutes)}
@@ -97,7 +86,7 @@ export function SummarySheet({
           tone="warning"
           icon={TriangleAlert}
           message={t('today.summary.invalidTimes')}
-          action={{ label: t('today.correctEnd'), onPress: openCorrection }}
+          action={{ label: t('timesheet.correctEnd'), onPress: openCorrection }}
         />
       )}
       <Button label={t('common.done')} onPress={onClose} />
