@@ -10,6 +10,8 @@ declare global {
 
 /** WCAG's enhanced target size. The app's own controls are 48 points. */
 const MIN_TARGET_SIZE = 44;
+/** Seven columns of `MIN_TARGET_SIZE` do not fit 320 points. WCAG's minimum is 24. */
+const MIN_DAY_CELL_SIZE = 32;
 /** The rules that also mean something on a phone. */
 const AXE_RULES = [
   'color-contrast',
@@ -48,7 +50,7 @@ async function listAxeProblems(page: Page): Promise<string[]> {
 
 function listSmallTargets(page: Page): Promise<string[]> {
   return page.evaluate(
-    ({ selector, minSize }) =>
+    ({ selector, minSize, minDayCellSize }) =>
       Array.from(document.querySelectorAll<HTMLElement>(selector))
         .filter(
           control =>
@@ -56,13 +58,20 @@ function listSmallTargets(page: Page): Promise<string[]> {
         )
         .filter(
           control =>
-            Math.min(control.offsetWidth, control.offsetHeight) < minSize,
+            Math.min(control.offsetWidth, control.offsetHeight) <
+            (control.closest('[data-testid=month-grid]')
+              ? minDayCellSize
+              : minSize),
         )
         .map(
           control =>
             `target of ${control.offsetWidth} × ${control.offsetHeight}: ${control.ariaLabel ?? control.textContent}`,
         ),
-    { selector: CONTROL_SELECTOR, minSize: MIN_TARGET_SIZE },
+    {
+      selector: CONTROL_SELECTOR,
+      minSize: MIN_TARGET_SIZE,
+      minDayCellSize: MIN_DAY_CELL_SIZE,
+    },
   );
 }
 

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../themes/tokens';
+import { SHORT_WINDOW_HEIGHT, spacing } from '../themes/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Illustration } from './illustrations/Illustration';
 import type { IllustrationName } from './illustrations/motifs';
-
-/** Below this window height, the regular size would push the action off the screen. */
-const MIN_REGULAR_HEIGHT = 660;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -27,7 +24,7 @@ export function EmptyState({
   size = 'regular',
 }: EmptyStateProps): ReactElement {
   const { height } = useWindowDimensions();
-  const isCompact = size === 'compact' || height < MIN_REGULAR_HEIGHT;
+  const isCompact = size === 'compact' || height < SHORT_WINDOW_HEIGHT;
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
       <Illustration name={illustration} size={isCompact ? 112 : 160} />

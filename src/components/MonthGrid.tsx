@@ -9,10 +9,10 @@ import {
 } from '../domain/time/calendar-date';
 import { useFormats } from '../hooks/useFormats';
 import { spacing } from '../themes/tokens';
+import { regionFontScales } from '../themes/typography';
 import { AppText } from './AppText';
 
-/** Seven columns must fit 320 points, so text in the grid grows less than elsewhere. */
-export const MAX_GRID_FONT_SCALE = 1.15;
+export const MAX_GRID_FONT_SCALE = regionFontScales.monthGrid;
 
 interface MonthGridProps {
   month: string;
@@ -37,7 +37,7 @@ export function MonthGrid({ month, renderDay }: MonthGridProps): ReactElement {
   const { formatShortWeekday } = useFormats();
   const weeks = listWeeks(month);
   return (
-    <View style={styles.grid}>
+    <View testID="month-grid" style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {weeks[0]?.map(date => (
           <AppText

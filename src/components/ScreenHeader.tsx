@@ -7,11 +7,9 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing, TOUCH_TARGET } from '../themes/tokens';
+import { regionFontScales } from '../themes/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-
-/** The header does not scroll, so it must leave room for the content on a small phone. */
-const MAX_HEADER_FONT_SCALE = 1.3;
 
 interface ScreenHeaderProps {
   title: string;
@@ -50,11 +48,11 @@ export function ScreenHeader({
         />
       )}
       <View style={[styles.content, !handleBack && styles.wrappingContent]}>
-        <View style={styles.texts}>
+        <View testID="screen-title" style={styles.texts}>
           <AppText
             role="heading"
             variant={handleBack ? 'heading' : 'title'}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={regionFontScales.screenHeader}
             numberOfLines={3}
           >
             {title}
@@ -63,7 +61,7 @@ export function ScreenHeader({
             <AppText
               variant="secondary"
               color="textMuted"
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              maxFontSizeMultiplier={regionFontScales.screenHeader}
               numberOfLines={2}
             >
               {subtitle}

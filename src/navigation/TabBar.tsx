@@ -7,7 +7,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppPressable } from '../components/AppPressable';
 import { AppText } from '../components/AppText';
 import { CountBadge } from '../components/CountBadge';
@@ -15,7 +15,8 @@ import { Icon } from '../components/Icon';
 import { useOfficeInboxCount } from '../hooks/useOfficeInboxCount';
 import { useTheme } from '../hooks/useTheme';
 import { useUnreadMessageCount } from '../hooks/useUnreadMessageCount';
-import { iconSize, radius, spacing, TOUCH_TARGET } from '../themes/tokens';
+import { iconSize, radius, spacing } from '../themes/tokens';
+import { regionFontScales } from '../themes/typography';
 import { RunningBar } from './RunningBar';
 
 const TABS = [
@@ -27,10 +28,15 @@ const TABS = [
   { name: 'Office', labelKey: 'office', icon: Inbox },
 ] as const;
 
+const INDICATOR_WIDTH = 56;
+/** Six tabs with long labels fit 320 points only at this width. */
+const COMPACT_INDICATOR_WIDTH = 44;
+
 interface TabButtonProps {
   tab: (typeof TABS)[number];
   count: number;
   isSelected: boolean;
+  indicatorWidth: number;
   onPress(): void;
 }
 
@@ -38,6 +44,7 @@ function TabButton({
   tab,
   count,
   isSelected,
+  indicatorWidth,
   onPress,
 }: TabButtonProps): ReactNode {
   const { t } = useTranslation();
@@ -54,6 +61,7 @@ function TabButton({
       <View
         style={[
           styles.indicator,
+          { width: indicatorWidth },
           isSelected && { backgroundColor: colors.primaryContainer },
         ]}
       >
@@ -70,7 +78,8 @@ function TabButton({
         color={isSelected ? 'text' : 'textMuted'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={regionFontScales.tabBar}
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -88,6 +97,9 @@ export function TabBar({
     Chat: useUnreadMessageCount(),
     Office: useOfficeInboxCount(),
   };
+  const { width } = useWindowDimensions();
+  const tabs = TABS.filter(({ name }) => state.routeNames.includes(name));
+  const isCompact = width / tabs.length < INDICATOR_WIDTH + spacing.sm;
   const selectedName = state.routeNames[state.index];
 
   return (
@@ -106,11 +118,14 @@ export function TabBar({
           },
         ]}
       >
-        {TABS.filter(({ name }) => state.routeNames.includes(name)).map(tab => (
+        {tabs.map(tab => (
           <TabButton
             key={tab.name}
             tab={tab}
             count={counts[tab.name] ?? 0}
+            indicatorWidth={
+              isCompact ? COMPACT_INDICATOR_WIDTH : INDICATOR_WIDTH
+            }
             isSelected={tab.name === selectedName}
             onPress={() => navigation.navigate(tab.name)}
           />
@@ -128,15 +143,15 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     gap: 2,
-    minWidth: TOUCH_TARGET,
+    minWidth: COMPACT_INDICATOR_WIDTH,
     paddingVertical: spacing.sm,
   },
   indicator: {
-    width: TOUCH_TARGET,
     height: 30,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,
   },
+  label: { marginHorizontal: 2 },
   count: { position: 'absolute', top: -spacing.xs, right: 0 },
 });

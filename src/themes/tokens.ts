@@ -27,6 +27,9 @@ export const TOUCH_TARGET = 48;
 /** The minimum height of a main button, a field and a list row. */
 export const CONTROL_HEIGHT = 56;
 
+/** Below this window height, decoration shrinks so that the main action stays on the screen. */
+export const SHORT_WINDOW_HEIGHT = 700;
+
 export const PRESSED_OPACITY = 0.65;
 export const DISABLED_OPACITY = 0.4;
 export const MOTION_DURATION_MS = 220;

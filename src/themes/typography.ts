@@ -65,3 +65,10 @@ export const maxFontScales: Partial<Record<TextVariant, number>> = {
   heading: 1.7,
   badge: 1.7,
 };
+
+/** Text in these regions grows less, because they neither scroll nor wrap. */
+export const regionFontScales = {
+  tabBar: 1.2,
+  screenHeader: 1.3,
+  monthGrid: 1.15,
+} as const;

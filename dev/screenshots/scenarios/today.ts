@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/units';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time/units';
 import type { ScenarioContext } from '../scenario';
 
 export async function runScenario({
@@ -16,6 +16,15 @@ export async function runScenario({
   await signInToEmptyCompany('elif');
   await app.waitForText(t('today.empty.title'));
   await capture('empty-company');
+
+  await app.goOffline();
+  await app.advanceClock(28 * DAY_MS);
+  await app.waitForText(t('common.offline.title'));
+  await capture('offline-without-cache');
+  await app.advanceClock(-28 * DAY_MS);
+
+  await signIn('sabine');
+  await capture('office-tabs');
 
   await signIn('elif');
   await app.waitForText(t('reports.recordDamage'));

@@ -6,7 +6,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -21,7 +21,12 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { LANGUAGE_NAMES } from '../../i18n/language-names';
 import { selectIsOnline } from '../../redux/device/device-selectors';
 import { sessionChanged } from '../../redux/session/session-slice';
-import { iconSize, spacing } from '../../themes/tokens';
+import {
+  iconSize,
+  SHORT_WINDOW_HEIGHT,
+  spacing,
+  TOUCH_TARGET,
+} from '../../themes/tokens';
 import { LanguageSheet } from '../settings/LanguageSheet';
 import { SignInForm } from './SignInForm';
 import { UnsentTimes } from './UnsentTimes';
@@ -41,6 +46,8 @@ export function SignInScreen({
   const languageName = LANGUAGE_NAMES[useLanguage()];
   const isOnline = useAppSelector(selectIsOnline);
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
+  const { height } = useWindowDimensions();
+  const hasLargeLogo = !reason && height >= SHORT_WINDOW_HEIGHT;
   useHardwareBack(onBack);
 
   return (
@@ -54,6 +61,7 @@ export function SignInScreen({
             onPress={onBack}
           />
         )}
+        {!onBack && !hasLargeLogo && <Logo size={TOUCH_TARGET} />}
         <Button
           label={languageName}
           accessibilityLabel={`${t('settings.language')}, ${languageName}`}
@@ -65,7 +73,7 @@ export function SignInScreen({
           style={styles.languageButton}
         />
       </View>
-      {!reason && <Logo />}
+      {hasLargeLogo && <Logo />}
       <View style={styles.introduction}>
         <AppText role="heading" variant="display">
           {t('auth.appName')}

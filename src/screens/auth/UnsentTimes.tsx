@@ -33,6 +33,7 @@ export function UnsentTimes(): ReactElement | null {
   }
 
   function describeEntry({
+    date,
     siteId,
     breaks,
     breakMinutes,
@@ -41,6 +42,7 @@ export function UnsentTimes(): ReactElement | null {
       ? [formatMinutes(breakMinutes)]
       : breaks.map(({ start, end }) => formatPeriod(start, end));
     return [
+      formatShortDate(date),
       siteId && sites[siteId]?.name,
       ...breakTexts.map(period => t('auth.unsent.break', { period })),
     ]
@@ -58,13 +60,9 @@ export function UnsentTimes(): ReactElement | null {
         {entries.map(entry => (
           <ListRow
             key={entry.id}
-            title={formatShortDate(entry.date)}
+            title={formatPeriod(entry.clockIn, entry.clockOut)}
+            titleWeight="bold"
             subtitle={describeEntry(entry)}
-            trailing={
-              <AppText weight="bold">
-                {formatPeriod(entry.clockIn, entry.clockOut)}
-              </AppText>
-            }
           />
         ))}
       </ListGroup>

@@ -116,7 +116,7 @@ export function ShiftCard({
             {site && isActive && <MapButton site={site} />}
           </View>
         </View>
-        {isActive && <ImportantNote shift={shift} />}
+        {isActive && workedMinutes === null && <ImportantNote shift={shift} />}
         {isActive && <StartButton shift={shift} isMainAction={isNext} />}
         {isNext && (
           <Button
