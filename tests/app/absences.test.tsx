@@ -146,6 +146,15 @@ describe('a vacation request', () => {
     ).toBeOnTheScreen();
   });
 
+  test('turns the calendar to the month of a first day chosen in its field', async () => {
+    const { app } = await openLeaveWithRequest();
+    await pressButton(app, 'Request leave');
+
+    await pickValue(app, 'First day', '2026-03-09');
+
+    expect(await app.findByText('March 2026')).toBeOnTheScreen();
+  });
+
   test('that overlaps another is refused', async () => {
     const { app } = await openLeaveWithRequest();
     await pressButton(app, 'Request leave');

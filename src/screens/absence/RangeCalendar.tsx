@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
@@ -60,6 +60,9 @@ export function RangeCalendar({
   const days = calendar
     ? listCalendarDays(calendar, [], getMonthRange(month))
     : [];
+
+  // The date field below the calendar can move `range.from` to another month.
+  useEffect(() => setMonth(getMonth(range.from)), [range.from]);
 
   function selectDate(date: string): void {
     const isEnd = isSelectingEnd && date >= range.from;
