@@ -155,10 +155,20 @@ describe('a vacation request', () => {
     expect(await app.findByText('March 2026')).toBeOnTheScreen();
   });
 
+  test('marks the days of an earlier request in the calendar', async () => {
+    const { app } = await openLeaveWithRequest();
+
+    await pressButton(app, 'Request leave');
+
+    expect(
+      await app.findAllByRole('button', { name: /November, Leave$/ }),
+    ).toHaveLength(2);
+  });
+
   test('that overlaps another is refused', async () => {
     const { app } = await openLeaveWithRequest();
     await pressButton(app, 'Request leave');
-    await pressButton(app, 'Tuesday, 18 November');
+    await pressButton(app, /^Tuesday, 18 November/);
 
     await pressButton(app, 'Send to the office');
 

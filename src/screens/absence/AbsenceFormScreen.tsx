@@ -1,3 +1,4 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -151,7 +152,7 @@ export function AbsenceFormScreen({
       />
       {!isSick && (
         <RangeCalendar
-          userId={employee.userId}
+          employee={employee}
           range={{ from, to }}
           minimumDate={isOwn ? today : undefined}
           onChange={changeRange}
@@ -181,6 +182,7 @@ export function AbsenceFormScreen({
       <View onLayout={trackFields('note')}>
         <TextField
           label={t('absence.form.note')}
+          icon={MessageSquareText}
           value={note}
           hint={isSick ? t('absence.form.noDiagnosis') : undefined}
           error={

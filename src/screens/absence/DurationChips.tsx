@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { addDays, type DateRange } from '../../domain/time/calendar-date';
+import { spacing } from '../../themes/tokens';
 
 const COMMON_DAY_COUNTS = [1, 2, 3, 7];
 
@@ -27,9 +29,14 @@ export function DurationChips({
             label={t('absence.dayCount', { count })}
             selected={to === range.to}
             onPress={() => onChange({ from: range.from, to })}
+            style={styles.chip}
           />
         );
       })}
     </ChipGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { paddingHorizontal: spacing.xs },
+});

@@ -4,33 +4,43 @@ import { StyleSheet } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { MAX_GRID_FONT_SCALE, MonthGrid } from '../../components/MonthGrid';
 import { PeriodSwitcher } from '../../components/PeriodSwitcher';
 import {
   type CalendarDay,
   listCalendarDays,
 } from '../../domain/calendar/absence-days';
+import { findOverlappingAbsence } from '../../domain/calendar/absence-request';
 import {
   addMonths,
   type DateRange,
   getMonth,
   getMonthRange,
+  getYear,
   isDateInRange,
 } from '../../domain/time/calendar-date';
 import { useFormats } from '../../hooks/useFormats';
+import { useQuery } from '../../hooks/useQuery';
 import { useTheme } from '../../hooks/useTheme';
 import { useWorkCalendar } from '../../hooks/useWorkCalendar';
 import { getHolidayName } from '../../i18n/holiday-name';
+import {
+  type Employee,
+  getAbsencesQuery,
+} from '../../redux/cache/employee-queries';
 import type { ColorName } from '../../themes/colors';
 import {
   DISABLED_OPACITY,
+  iconSize,
   radius,
   spacing,
   TOUCH_TARGET,
 } from '../../themes/tokens';
+import { ABSENCE_APPEARANCES } from './absence-appearance';
 
 interface RangeCalendarProps {
-  userId: string;
+  employee: Employee;
   range: DateRange;
   minimumDate?: string;
   onChange(range: DateRange): void;
@@ -46,7 +56,7 @@ function getDayColor(day: CalendarDay | undefined): ColorName {
 
 /** The first tap selects one day, and a tap on a later day extends the range to it. */
 export function RangeCalendar({
-  userId,
+  employee,
   range,
   minimumDate,
   onChange,
@@ -56,7 +66,10 @@ export function RangeCalendar({
   const { formatLongDate, formatMonthTitle } = useFormats();
   const [month, setMonth] = useState(getMonth(range.from));
   const [isSelectingEnd, setIsSelectingEnd] = useState(false);
-  const { calendar } = useWorkCalendar(userId);
+  const { calendar } = useWorkCalendar(employee.userId);
+  const { documents: absences } = useQuery(
+    getAbsencesQuery(employee, getYear(month)),
+  );
   const days = calendar
     ? listCalendarDays(calendar, [], getMonthRange(month))
     : [];
@@ -73,19 +86,28 @@ export function RangeCalendar({
   function renderDay(date: string): ReactElement {
     const day = days.find(candidate => candidate.date === date);
     const holidayName = day?.holiday && getHolidayName(day.holiday, t);
+    const hasVacation =
+      findOverlappingAbsence(
+        { type: 'vacation', from: date, to: date },
+        absences,
+      ) !== undefined;
+    const label = [
+      formatLongDate(date),
+      holidayName,
+      hasVacation && t('absence.types.vacation'),
+    ];
     const isSelected = isDateInRange(date, range);
     const isBoundary = date === range.from || date === range.to;
     const isDisabled = minimumDate !== undefined && date < minimumDate;
     return (
       <AppPressable
-        aria-label={[formatLongDate(date), holidayName]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={label.filter(Boolean).join(', ')}
         aria-selected={isSelected}
         disabled={isDisabled}
         onPress={() => selectDate(date)}
         style={[
           styles.day,
+          hasVacation && { backgroundColor: colors.infoContainer },
           isSelected && { backgroundColor: colors.primaryContainer },
           day?.holiday && { backgroundColor: colors.specialContainer },
           isBoundary && { backgroundColor: colors.primary },
@@ -99,6 +121,13 @@ export function RangeCalendar({
         >
           {Number(date.slice(-2))}
         </AppText>
+        {hasVacation && (
+          <Icon
+            icon={ABSENCE_APPEARANCES.vacation.icon}
+            color={isBoundary ? 'onPrimary' : 'info'}
+            size={iconSize.small}
+          />
+        )}
       </AppPressable>
     );
   }

@@ -1,3 +1,4 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,6 +28,7 @@ export function ReasonField({
       <TextField
         label={t('timesheet.form.reason')}
         placeholder={t('timesheet.form.reasonPlaceholder')}
+        icon={MessageSquareText}
         value={value}
         error={error}
         returnKeyType="done"
@@ -37,7 +39,9 @@ export function ReasonField({
           {suggestions.map(suggestion => (
             <Chip
               key={suggestion}
+              role="button"
               label={suggestion}
+              selected={suggestion === value}
               onPress={() => onChange(suggestion)}
             />
           ))}
