@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { getButtonColorNames } from './button-variants';
 import { Icon, type IconComponent } from './Icon';
 
-interface ChipProps {
+export interface ChipProps {
   label: string;
   onPress(): void;
   /** Omitted for a chip that only triggers an action, such as a suggested text. */

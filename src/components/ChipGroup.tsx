@@ -4,8 +4,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { SCREEN_MARGIN, spacing } from '../themes/tokens';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../themes/tokens';
+import { ChipScrollView } from './ChipScrollView';
 
 interface ChipGroupProps {
   children: ReactNode;
@@ -23,17 +24,9 @@ export function ChipGroup({
 }: ChipGroupProps): ReactElement {
   if (layout === 'scroll') {
     return (
-      <ScrollView
-        horizontal
-        role={role}
-        aria-label={accessibilityLabel}
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.scrollView}
-        contentContainerStyle={styles.scrollContent}
-      >
+      <ChipScrollView role={role} aria-label={accessibilityLabel}>
         {children}
-      </ScrollView>
+      </ChipScrollView>
     );
   }
   return (
@@ -60,6 +53,4 @@ const styles = StyleSheet.create({
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { maxWidth: '100%' },
   fillingCell: { flexGrow: 1 },
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
-  scrollContent: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN },
 });

@@ -14,7 +14,7 @@ export async function runScenario({
   await capture('current-week');
 
   await app.pressText(SITES.logistik.name);
-  await app.waitForText(t('site.howWeWork.title'));
+  await app.waitForText(t('material.howWeWork.title'));
   await capture('read-only-shift');
   await app.pressButton(t('common.back'));
   await app.pressText(SITES.hotel.name);

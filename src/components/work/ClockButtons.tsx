@@ -16,8 +16,8 @@ import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { useIsCoolingDown } from './useIsCoolingDown';
 
-/** Below this window width, a footer has room for the label of the main action only. */
-const MIN_WIDTH_FOR_BOTH_LABELS = 380;
+/** Below these window widths, the card omits both icons, and the bar the second action's label. */
+const MIN_REGULAR_WIDTHS = { card: 350, bar: 380 };
 
 interface ClockButtonsProps {
   entry: TimeEntry;
@@ -39,7 +39,8 @@ export function ClockButtons({
   const isCoolingDown = useIsCoolingDown(`${entry.id}/${isOnBreak}`);
   const { width, fontScale } = useWindowDimensions();
   const isOnCard = placement === 'card';
-  const isCompact = !isOnCard && width / fontScale < MIN_WIDTH_FOR_BOTH_LABELS;
+  const isCompact = width / fontScale < MIN_REGULAR_WIDTHS[placement];
+  const hasIcons = !(isCompact && isOnCard);
   const mainVariant = isOnCard ? 'accent' : 'primary';
   const otherVariant = isOnCard ? 'onInverse' : 'secondary';
   const size = isOnCard ? 'large' : 'medium';
@@ -61,12 +62,16 @@ export function ClockButtons({
   }
 
   const mainProps = { variant: mainVariant, style: styles.growing } as const;
-  const otherProps = { variant: otherVariant, iconOnly: isCompact } as const;
+  const otherProps = {
+    variant: otherVariant,
+    iconOnly: isCompact && !isOnCard,
+  } as const;
+  const breakIcon = isOnBreak ? Play : Coffee;
   const breakButton = (
     <Button
       {...(isOnBreak ? mainProps : otherProps)}
       label={t(isOnBreak ? 'today.resume' : 'today.break')}
-      icon={isOnBreak ? Play : Coffee}
+      icon={hasIcons ? breakIcon : undefined}
       size={size}
       inert={isCoolingDown}
       onPress={() => runAction(toggleBreak())}
@@ -76,7 +81,7 @@ export function ClockButtons({
     <Button
       {...(isOnBreak ? otherProps : mainProps)}
       label={t('today.end')}
-      icon={CircleStop}
+      icon={hasIcons ? CircleStop : undefined}
       size={size}
       inert={isCoolingDown}
       onPress={() => runAction(requestShiftEnd())}

@@ -21,8 +21,8 @@ export function SiteFooter({ shiftId }: { shiftId: string }): ReactElement {
         <ListRow
           icon={Palette}
           tone="primary"
-          title={t('site.howWeWork.title')}
-          subtitle={t('site.howWeWork.subtitle')}
+          title={t('material.howWeWork.title')}
+          subtitle={t('material.howWeWork.subtitle')}
           onPress={() => navigation.navigate('HowWeWork')}
         />
       </ListGroup>

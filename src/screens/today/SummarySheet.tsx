@@ -52,6 +52,7 @@ export function SummarySheet({
       title={t('today.summary.title')}
       message={t(isSent ? 'today.summary.sent' : 'today.summary.saved')}
       onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
     >
       <Card variant="inverse">
         <View>
@@ -89,7 +90,6 @@ export function SummarySheet({
           action={{ label: t('timesheet.correctEnd'), onPress: openCorrection }}
         />
       )}
-      <Button label={t('common.done')} onPress={onClose} />
     </BottomSheet>
   );
 }

@@ -1,8 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { LoadState } from '../../components/LoadState';
@@ -63,6 +64,16 @@ export function TodayScreen(): ReactNode {
     isAbsentOn(selectOwnAbsences(state), today),
   );
 
+  const scrollView = useRef<ScrollView>(null);
+  const runningEntryId = runningEntry?.id;
+
+  // Start can be tapped on a lower card, but the timer appears at the top.
+  useEffect(() => {
+    if (runningEntryId) {
+      scrollView.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [runningEntryId]);
+
   const todayShifts = listTodayShifts(plannedShifts, now);
   const otherShifts = todayShifts.filter(
     ({ id }) => id !== runningEntry?.shiftId,
@@ -88,6 +99,7 @@ export function TodayScreen(): ReactNode {
   return (
     <Screen
       header={<TodayHeader now={now} runningEntry={runningEntry} />}
+      scrollViewRef={scrollView}
       {...refresh}
     >
       <SyncBanner />

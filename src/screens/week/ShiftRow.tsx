@@ -78,6 +78,7 @@ export function ShiftRow({
 const styles = StyleSheet.create({
   row: {
     justifyContent: 'center',
+    gap: 2,
     minHeight: CONTROL_HEIGHT,
     paddingVertical: 10,
   },
