@@ -11,6 +11,7 @@ import {
 } from '../../../tests/support/domain/factories';
 import { SECOND_MS } from '../time/units';
 import {
+  getCountedMinutesByShift,
   isCounted,
   listCountedEntries,
   sumCountedMinutes,
@@ -92,6 +93,14 @@ describe('sumCountedMinutes', () => {
     expect(sumCountedMinutes([original, correction], DATE)).toBe(240);
   });
 
+  test('deducts the automatic break of overlapping entries once', () => {
+    const entries = [
+      buildEntry('06:00', '12:01', { id: 'a' }),
+      buildEntry('06:00', '14:00', { id: 'b' }),
+    ];
+    expect(sumCountedMinutes(entries, DATE)).toBe(450);
+  });
+
   test('leaves out the minutes that an entry of the day before covers', () => {
     const entries = [
       buildEntry('22:00', '02:00', { date: '2027-02-14' }),
@@ -110,4 +119,24 @@ test('listCountedEntries does not depend on the order of its input', () => {
     }),
     { seed: PROPERTY_SEED },
   );
+});
+
+test('the entries of a shift that was started twice are added up', () => {
+  const entries = [
+    buildEntry('08:00', '10:00', { shiftId: 'shift' }),
+    buildEntry('11:00', '11:30', { shiftId: 'shift' }),
+  ];
+
+  expect(getCountedMinutesByShift(entries).get('shift')).toBe(150);
+});
+
+test('a pending entry gives its shift no worked time', () => {
+  const entry = buildEntry('08:00', '10:00', {
+    shiftId: 'shift',
+    source: 'manual',
+    status: 'pending_approval',
+    reason: 'Forgot',
+  });
+
+  expect(getCountedMinutesByShift([entry]).has('shift')).toBe(false);
 });

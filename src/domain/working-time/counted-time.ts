@@ -32,6 +32,27 @@ export interface CountedEntry {
   intervals: Interval[];
 }
 
+function countEntry(
+  entry: TimeEntry,
+  overlapping: readonly CountedEntry[],
+): CountedEntry {
+  const workedIntervals = listWorkedIntervals(entry);
+  const intervals = subtractIntervals(
+    workedIntervals,
+    overlapping.flatMap(earlier => earlier.intervals),
+  );
+  const sharedMinutes = sumIntervals(workedIntervals) - sumIntervals(intervals);
+  // The earlier intervals include breaks without times, which were not paid and are not deducted again.
+  const paidMinutes = overlapping.reduce(
+    (sum, earlier) => sum + earlier.countedMinutes,
+    0,
+  );
+  const countedMinutes =
+    calculateWorkingTime(entry).netMinutes -
+    Math.min(sharedMinutes, paidMinutes);
+  return { entry, countedMinutes: Math.max(0, countedMinutes), intervals };
+}
+
 /** Lists the counted entries of one user by start. Minutes that entries share count once. */
 export function listCountedEntries(
   entries: readonly TimeEntry[],
@@ -44,20 +65,15 @@ export function listCountedEntries(
         (left.id < right.id ? -1 : 1),
     );
   const countedEntries: CountedEntry[] = [];
-  let coveredIntervals: Interval[] = [];
+  let overlapping: CountedEntry[] = [];
   for (const entry of sortedEntries) {
     const { start } = getMinuteSpan(entry);
-    coveredIntervals = coveredIntervals.filter(({ end }) => end > start);
-    const workedIntervals = listWorkedIntervals(entry);
-    const intervals = subtractIntervals(workedIntervals, coveredIntervals);
-    const sharedMinutes =
-      sumIntervals(workedIntervals) - sumIntervals(intervals);
-    const countedMinutes = Math.max(
-      0,
-      calculateWorkingTime(entry).netMinutes - sharedMinutes,
+    overlapping = overlapping.filter(
+      earlier => getMinuteSpan(earlier.entry).end > start,
     );
-    countedEntries.push({ entry, countedMinutes, intervals });
-    coveredIntervals.push(...intervals);
+    const countedEntry = countEntry(entry, overlapping);
+    countedEntries.push(countedEntry);
+    overlapping.push(countedEntry);
   }
   return countedEntries;
 }

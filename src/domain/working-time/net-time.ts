@@ -33,7 +33,7 @@ export function getStatutoryBreakMinutes(grossMinutes: number): number {
   return grossMinutes > 6 * 60 ? 30 : 0;
 }
 
-function toMinuteInterval({ start, end }: Interval): Interval {
+export function toMinuteInterval({ start, end }: Interval): Interval {
   return { start: toEpochMinutes(start), end: toEpochMinutes(end) };
 }
 

@@ -9,8 +9,8 @@ import {
   getIsoWeekday,
   listDates,
 } from '../time/calendar-date';
-import { toEpochMinutes } from '../time/units';
 import type { CountedEntry } from './counted-time';
+import { toMinuteInterval } from './net-time';
 
 const NIGHT = { start: '22:00', end: '05:00' };
 const SUNDAY = 7;
@@ -27,10 +27,6 @@ export interface PremiumMinutes {
   nightMinutes: number;
   sundayMinutes: number;
   holidayMinutes: number;
-}
-
-function toMinuteInterval({ start, end }: Interval): Interval {
-  return { start: toEpochMinutes(start), end: toEpochMinutes(end) };
 }
 
 function getDayInterval(date: string): Interval {

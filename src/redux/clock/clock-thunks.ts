@@ -4,6 +4,7 @@ import type {
   TimeEntry,
   TimeEntryRecord,
 } from '../../domain/schemas/time-entry';
+import { MINUTE_MS } from '../../domain/time/units';
 import {
   type ClockEventKind,
   createBreakEnd,
@@ -94,13 +95,19 @@ export function startShift(shift: Pick<Shift, 'id' | 'siteId'>): AppThunk {
   };
 }
 
+/** A later position would not be that of the clock-in. */
+const MAX_NOTICE_DURATION_MS = 5 * MINUTE_MS;
+
 /** Closes the explanation of the first Start, and goes on to the system's prompt. */
 export function acknowledgeLocationNotice(): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { clock }) => {
     const { prompt } = getState().clock;
     if (prompt?.type === 'locationNotice') {
       dispatch(settingsChanged({ hasSeenLocationNotice: true }));
-      void dispatch(attachPosition(prompt.entryId, 'in'));
+      const entry = selectDocument(getState(), 'timeEntries', prompt.entryId);
+      if (entry && clock.getNow() - entry.clockIn <= MAX_NOTICE_DURATION_MS) {
+        void dispatch(attachPosition(entry.id, 'in'));
+      }
       dispatch(promptChanged(null));
     }
   };

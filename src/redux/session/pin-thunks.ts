@@ -89,16 +89,6 @@ export function verifyPin(pin: string): AppThunk<Promise<boolean>> {
   };
 }
 
-export function unlockWithPin(pin: string): AppThunk<Promise<boolean>> {
-  return async dispatch => {
-    const isCorrect = await dispatch(verifyPin(pin));
-    if (isCorrect) {
-      dispatch(openApp());
-    }
-    return isCorrect;
-  };
-}
-
 export function unlockWithBiometrics(
   prompt: BiometricPrompt,
 ): AppThunk<Promise<void>> {

@@ -3,12 +3,10 @@ import {
   listCalendarDays,
 } from '../../domain/calendar/absence-days';
 import { compareShifts } from '../../domain/calendar/shift-plan';
-import {
-  getWeekEntryRange,
-  sumWorkedMinutesByShift,
-} from '../../domain/calendar/week-plan';
+import { getWeekEntryRange } from '../../domain/calendar/week-plan';
 import type { Shift } from '../../domain/schemas/shift';
 import { type DateRange, getYear } from '../../domain/time/calendar-date';
+import { getCountedMinutesByShift } from '../../domain/working-time/counted-time';
 import { useAccount } from '../../hooks/useAccount';
 import { useQuery } from '../../hooks/useQuery';
 import { useWorkCalendar } from '../../hooks/useWorkCalendar';
@@ -51,6 +49,6 @@ export function useWeekPlan(week: DateRange, today: string): WeekPlan {
     status: combineStatuses([shiftStatus, calendarStatus]),
     days: calendar ? listCalendarDays(calendar, absences, week) : [],
     shifts: [...shifts].sort(compareShifts),
-    workedMinutesByShift: sumWorkedMinutesByShift(entries),
+    workedMinutesByShift: getCountedMinutesByShift(entries),
   };
 }
