@@ -60,14 +60,27 @@ export function createSubscriptionManager(
   }
 
   async function handleError(
-    key: string,
+    query: Query,
     error: BackendError,
     owner: Account,
   ): Promise<void> {
+    const key = getQueryKey(query);
     store.dispatch(subscriptionFailed({ key, failure: 'error' }));
     try {
-      if (await store.dispatch(verifySession(owner))) {
-        logger.logError(`The subscription ${key} ended`, error);
+      if (!(await store.dispatch(verifySession(owner))) || owner !== account) {
+        return;
+      }
+      logger.logError(`The subscription ${key} ended`, error);
+      if ('id' in query && error.reason === 'forbidden') {
+        // A document that the user may no longer read, such as a reassigned shift, counts as missing.
+        store.dispatch(
+          snapshotReceived({
+            query,
+            documents: [],
+            userId: owner.userId,
+            loadedAt: clock.getNow(),
+          }),
+        );
       }
     } catch (verificationError) {
       if (!isNetworkError(verificationError)) {
@@ -104,7 +117,7 @@ export function createSubscriptionManager(
       },
       onError(error) {
         clearTimeout(timeout);
-        void handleError(key, error, owner);
+        void handleError(query, error, owner);
         closeIfUnused(key);
       },
     });
