@@ -70,7 +70,7 @@ const DECISION_KINDS = [
 describe.each(DECISION_KINDS)('$name', kind => {
   const { name, collection, createRecord, approved, rejected } = kind;
 
-  function decide(
+  function sendDecision(
     caller: Member,
     id: string,
     status: string,
@@ -82,7 +82,7 @@ describe.each(DECISION_KINDS)('$name', kind => {
   test('an approval records who decided and keeps the revision', async () => {
     const { id } = await createRecord(employee);
 
-    await decide(team.office, id, approved);
+    await sendDecision(team.office, id, approved);
 
     expect(await readDocument(collection, id)).toMatchObject({
       status: approved,
@@ -96,7 +96,7 @@ describe.each(DECISION_KINDS)('$name', kind => {
   test('a rejection stores its comment', async () => {
     const { id } = await createRecord(employee);
 
-    await decide(team.office, id, rejected, ' Please call us ');
+    await sendDecision(team.office, id, rejected, ' Please call us ');
 
     expect(await readDocument(collection, id)).toMatchObject({
       status: rejected,
@@ -107,16 +107,16 @@ describe.each(DECISION_KINDS)('$name', kind => {
   test('a rejection needs a comment that is not blank', async () => {
     const { id } = await createRecord(employee);
 
-    expect(await decide(team.office, id, rejected, ' ')).toBe(
+    expect(await sendDecision(team.office, id, rejected, ' ')).toBe(
       'comment_required',
     );
   });
 
   test('a repeated call succeeds, with one audit event and one push', async () => {
     const { id, status } = await createRecord(employee);
-    await decide(team.office, id, approved);
+    await sendDecision(team.office, id, approved);
 
-    expect(await decide(team.office, id, approved)).toBe('ok');
+    expect(await sendDecision(team.office, id, approved)).toBe('ok');
 
     expect(await readDocuments('auditEvents', { recordId: id })).toMatchObject([
       {
@@ -137,8 +137,8 @@ describe.each(DECISION_KINDS)('$name', kind => {
     const { id } = await createRecord(employee);
 
     const outcomes = await Promise.all([
-      decide(team.office, id, approved),
-      decide(team.secondOffice, id, approved),
+      sendDecision(team.office, id, approved),
+      sendDecision(team.secondOffice, id, approved),
     ]);
 
     expect(outcomes.sort()).toEqual(['already_decided', 'ok']);
@@ -147,7 +147,7 @@ describe.each(DECISION_KINDS)('$name', kind => {
   test('nobody decides their own record while another office user is active', async () => {
     const { id } = await createRecord(team.office);
 
-    expect(await decide(team.office, id, approved)).toBe('own_record');
+    expect(await sendDecision(team.office, id, approved)).toBe('own_record');
   });
 
   test('the only active office user decides their own record', async () => {
@@ -156,7 +156,7 @@ describe.each(DECISION_KINDS)('$name', kind => {
     await createMember(company, { role: 'office', isActive: false });
     const { id } = await createRecord(office);
 
-    expect(await decide(office, id, approved)).toBe('ok');
+    expect(await sendDecision(office, id, approved)).toBe('ok');
   });
 });
 

@@ -69,7 +69,7 @@ function createKey(area: keyof typeof KEY_BUILDERS = 'photo') {
   return key;
 }
 
-async function getStatus(
+async function getResponseStatus(
   caller: Client,
   method: string,
   key: string,
@@ -106,7 +106,7 @@ describe.each([
 
       const statuses: Record<string, number> = {};
       for (const [kind, caller] of Object.entries(callers)) {
-        statuses[kind] = await getStatus(caller, method, key, body);
+        statuses[kind] = await getResponseStatus(caller, method, key, body);
       }
 
       expect(statuses).toEqual({
@@ -131,7 +131,7 @@ test.each([
   'an upload of %s is served unchanged, with its type and length and no caching',
   async (contentType, content) => {
     const key = createKey();
-    await getStatus(owner, 'PUT', key, content);
+    await getResponseStatus(owner, 'PUT', key, content);
 
     const response = await callers.office.requestMedia('GET', key);
 
@@ -146,9 +146,9 @@ test.each([
 
 test('a stored photo is never replaced', async () => {
   const key = createKey();
-  await getStatus(owner, 'PUT', key, JPEG);
+  await getResponseStatus(owner, 'PUT', key, JPEG);
 
-  expect(await getStatus(owner, 'PUT', key, PNG)).toBe(409);
+  expect(await getResponseStatus(owner, 'PUT', key, PNG)).toBe(409);
   expect(await downloadContent(key)).toEqual(JPEG);
 });
 
@@ -156,7 +156,7 @@ test('of two simultaneous uploads under one key, one is stored', async () => {
   const key = createKey();
 
   const statuses = await Promise.all(
-    [JPEG, PNG].map(content => getStatus(owner, 'PUT', key, content)),
+    [JPEG, PNG].map(content => getResponseStatus(owner, 'PUT', key, content)),
   );
 
   expect(statuses.sort()).toEqual([204, 409]);
@@ -164,7 +164,12 @@ test('of two simultaneous uploads under one key, one is stored', async () => {
 
 test('a photo of exactly 10 MB is stored', async () => {
   expect(
-    await getStatus(owner, 'PUT', createKey(), createJpeg(MAX_UPLOAD_BYTES)),
+    await getResponseStatus(
+      owner,
+      'PUT',
+      createKey(),
+      createJpeg(MAX_UPLOAD_BYTES),
+    ),
   ).toBe(204);
 });
 
@@ -176,8 +181,8 @@ test.each([
 ])('%s is refused with %i and not stored', async (_, status, createBody) => {
   const key = createKey();
 
-  expect(await getStatus(owner, 'PUT', key, createBody())).toBe(status);
-  expect(await getStatus(owner, 'GET', key)).toBe(404);
+  expect(await getResponseStatus(owner, 'PUT', key, createBody())).toBe(status);
+  expect(await getResponseStatus(owner, 'GET', key)).toBe(404);
 });
 
 test.each([
@@ -193,14 +198,16 @@ test.each([
 ])('the file name %j is refused with 400', async fileName => {
   const key = getUserPhotoKey(owner, fileName);
 
-  expect(await getStatus(owner, 'GET', key)).toBe(400);
-  expect(await getStatus(owner, 'PUT', key, JPEG)).toBe(400);
+  expect(await getResponseStatus(owner, 'GET', key)).toBe(400);
+  expect(await getResponseStatus(owner, 'PUT', key, JPEG)).toBe(400);
 });
 
 test('a non-member cannot upload to a thread under their own id', async () => {
   const key = getThreadPhotoKey(callers.colleague, officeThread.id, 'a.jpg');
 
-  expect(await getStatus(callers.colleague, 'PUT', key, JPEG)).toBe(403);
+  expect(await getResponseStatus(callers.colleague, 'PUT', key, JPEG)).toBe(
+    403,
+  );
 });
 
 test('a malformed bearer token is refused with 401', async () => {
@@ -215,17 +222,17 @@ test('a malformed bearer token is refused with 401', async () => {
 });
 
 test('another method is refused with 405', async () => {
-  expect(await getStatus(owner, 'POST', createKey(), JPEG)).toBe(405);
+  expect(await getResponseStatus(owner, 'POST', createKey(), JPEG)).toBe(405);
 });
 
 test('deleting an unreferenced photo removes it and can be repeated', async () => {
   const key = createKey();
-  await getStatus(owner, 'PUT', key, JPEG);
+  await getResponseStatus(owner, 'PUT', key, JPEG);
 
-  await getStatus(owner, 'DELETE', key);
+  await getResponseStatus(owner, 'DELETE', key);
 
-  expect(await getStatus(owner, 'GET', key)).toBe(404);
-  expect(await getStatus(owner, 'DELETE', key)).toBe(204);
+  expect(await getResponseStatus(owner, 'GET', key)).toBe(404);
+  expect(await getResponseStatus(owner, 'DELETE', key)).toBe(204);
 });
 
 test.each([
@@ -252,10 +259,10 @@ test.each([
   'a photo that %s refers to cannot be deleted',
   async (_, area, createRecord) => {
     const key = createKey(area);
-    await getStatus(owner, 'PUT', key, JPEG);
+    await getResponseStatus(owner, 'PUT', key, JPEG);
     await createRecord(key);
 
-    expect(await getStatus(owner, 'DELETE', key)).toBe(409);
+    expect(await getResponseStatus(owner, 'DELETE', key)).toBe(409);
     expect(await downloadContent(key)).toEqual(JPEG);
   },
 );

@@ -94,7 +94,12 @@ export class CallContext {
       ...fields,
       ...delivery,
     });
-    this.audit({ collection, recordId: id, before: null, after: fields });
+    this.writeAuditEvent({
+      collection,
+      recordId: id,
+      before: null,
+      after: fields,
+    });
   }
 
   update<Name extends CollectionName>(
@@ -113,7 +118,7 @@ export class CallContext {
       this.firestore.collection(collection).doc(document.id),
       after,
     );
-    this.audit({ collection, recordId: document.id, before, after });
+    this.writeAuditEvent({ collection, recordId: document.id, before, after });
   }
 
   /** Callers get no push about their own action. */
@@ -123,7 +128,7 @@ export class CallContext {
     }
   }
 
-  private audit(
+  private writeAuditEvent(
     change: Pick<AuditEvent, 'collection' | 'recordId' | 'before' | 'after'>,
   ): void {
     const event: Omit<AuditEvent, 'id'> = {

@@ -1,4 +1,5 @@
 import { hasShiftEnded } from '../../../src/domain/calendar/shift-plan';
+import { isShiftOpen } from '../../../src/domain/dispatch/day-overview';
 import type { CoverRequest } from '../../../src/domain/schemas/cover-request';
 import { buildOpenCoverRequestsQuery } from '../firestore/server-queries';
 import { Refusal } from '../refusal';
@@ -8,7 +9,6 @@ import {
   assertActiveMember,
   assertShiftOpen,
   assertUserAvailable,
-  isShiftClosed,
 } from './shift-checks';
 
 function assertNotFilled(request: CoverRequest): void {
@@ -135,7 +135,7 @@ export async function acceptCoverRequest(
   }
   assertRequestOpen(request, now);
   const shift = await context.reader.getDocument('shifts', request.shiftId);
-  if (!shift || isShiftClosed(shift, now)) {
+  if (!shift || !isShiftOpen(shift, now)) {
     throw new Refusal(
       'cover_closed',
       `shifts/${request.shiftId} is cancelled or has ended.`,

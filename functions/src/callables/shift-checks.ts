@@ -1,11 +1,6 @@
-import { isAbsentOn } from '../../../src/domain/calendar/absence-days';
-import {
-  hasShiftEnded,
-  isCancelled,
-} from '../../../src/domain/calendar/shift-plan';
+import { getAvailability } from '../../../src/domain/dispatch/availability';
+import { isShiftOpen } from '../../../src/domain/dispatch/day-overview';
 import type { Shift } from '../../../src/domain/schemas/shift';
-import { getBerlinInterval } from '../../../src/domain/time/berlin-time';
-import { doIntervalsOverlap } from '../../../src/domain/time/intervals';
 import {
   buildAbsencesFromQuery,
   buildNearbyShiftsQuery,
@@ -13,12 +8,8 @@ import {
 import { Refusal } from '../refusal';
 import type { CallContext } from './call-context';
 
-export function isShiftClosed(shift: Shift, now: number): boolean {
-  return isCancelled(shift) || hasShiftEnded(shift, now);
-}
-
 export function assertShiftOpen(shift: Shift, now: number): void {
-  if (isShiftClosed(shift, now)) {
+  if (!isShiftOpen(shift, now)) {
     throw new Refusal(
       'shift_closed',
       `shifts/${shift.id} is cancelled or has ended.`,
@@ -48,22 +39,17 @@ export async function assertUserAvailable(
     reader.listDocuments(buildAbsencesFromQuery(owner, shift.date)),
     reader.listDocuments(buildNearbyShiftsQuery(owner, shift.date)),
   ]);
-  if (isAbsentOn(absences, shift.date)) {
+  const availability = getAvailability(shift, shifts, absences);
+  if (availability.kind === 'absent') {
     throw new Refusal(
       'assignee_absent',
       `users/${userId} is absent on ${shift.date}.`,
     );
   }
-  const overlappingShift = shifts.find(
-    other =>
-      other.id !== shift.id &&
-      !isCancelled(other) &&
-      doIntervalsOverlap(getBerlinInterval(other), getBerlinInterval(shift)),
-  );
-  if (overlappingShift) {
+  if (availability.kind === 'busy') {
     throw new Refusal(
       'shift_overlap',
-      `The shift overlaps shifts/${overlappingShift.id}.`,
+      `The shift overlaps shifts/${availability.overlappingShift.id}.`,
     );
   }
 }

@@ -3,7 +3,6 @@ import { type DocumentSnapshot, getFirestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { parseStoredDocument } from '../../../src/domain/collections';
 import {
-  breakSchema,
   type ReviewFlag,
   reviewFlagSchema,
   type TimeEntry,
@@ -26,11 +25,7 @@ import { buildNearbyEntriesQuery } from '../firestore/server-queries';
 /** An entry can overlap those of the adjacent days, whose own flag depends on one more day. */
 const NEARBY_DAY_COUNT = 2;
 
-const uncheckedFieldsSchema = z.object({
-  // The rules cannot validate breaks. A malformed one is read as lying outside the entry: `invalid_times`.
-  breaks: z.array(breakSchema.catch({ start: 0, end: 0 })).catch([]),
-  acknowledgedFlags: z.array(reviewFlagSchema).catch([]),
-});
+const acknowledgedFlagsSchema = z.array(reviewFlagSchema).catch([]);
 
 interface StoredEntry extends TimeEntry {
   acknowledgedFlags: ReviewFlag[];
@@ -41,16 +36,15 @@ function parseEntry(snapshot: DocumentSnapshot): StoredEntry | null {
   if (!data) {
     return null;
   }
-  const fields = uncheckedFieldsSchema.parse(data);
-  const result = parseStoredDocument('timeEntries', snapshot.id, {
-    ...data,
-    ...fields,
-  });
+  const result = parseStoredDocument('timeEntries', snapshot.id, data);
   if (!result.success) {
     console.error(`Cannot check ${snapshot.ref.path}.`, result.error.message);
     return null;
   }
-  return { ...result.data, ...fields };
+  return {
+    ...result.data,
+    acknowledgedFlags: acknowledgedFlagsSchema.parse(data.acknowledgedFlags),
+  };
 }
 
 /** The check writes none of these fields, so it recognises its own writes without a read. */
