@@ -1,7 +1,8 @@
 import { parse } from 'node:path';
+import { groupItems } from '../src/domain/dispatch/group-items';
 import type { Account } from './operations/accounts';
-import { AdminError, listProblems } from './operations/errors';
-import { groupByKey, normalizePersonnelNumber } from './operations/keys';
+import { AdminError, formatErrorList } from './operations/errors';
+import { normalizePersonnelNumber } from './operations/keys';
 
 const NUMBER_PLACEHOLDER = '{number}';
 
@@ -75,11 +76,11 @@ export function matchFilesToAccounts(
       `--pattern "${pattern}" must contain ${NUMBER_PLACEHOLDER} once.`,
     );
   }
-  const accountsByNumber = groupByKey(accounts, ({ user }) =>
+  const accountsByNumber = groupItems(accounts, ({ user }) =>
     normalizePersonnelNumber(user.personnelNumber ?? ''),
   );
   const accountsByFileName = new Map<string, Account>();
-  const problems: string[] = [];
+  const errors: string[] = [];
   for (const fileName of fileNames) {
     const { name } = parse(fileName.normalize('NFC'));
     const [number, ...otherNumbers] =
@@ -87,7 +88,7 @@ export function matchFilesToAccounts(
         ? listNumberCandidates(name)
         : listPatternCandidates(name, pattern);
     if (number === undefined || otherNumbers.length > 0) {
-      problems.push(
+      errors.push(
         `${fileName}: The name does not show exactly one personnel number. Rename the file, or give the number's position, as in --pattern "Lohn_*_{number}".`,
       );
       continue;
@@ -98,13 +99,13 @@ export function matchFilesToAccounts(
       accountsByFileName.set(fileName, matches[0]);
     } else {
       const usernames = matches.map(({ username }) => username).join(', ');
-      problems.push(
+      errors.push(
         `${fileName}: The personnel number ${number} belongs to ${usernames || 'no user'}.`,
       );
     }
   }
-  if (problems.length > 0) {
-    throw new AdminError(listProblems(problems));
+  if (errors.length > 0) {
+    throw new AdminError(formatErrorList(errors));
   }
   return accountsByFileName;
 }

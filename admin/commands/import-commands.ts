@@ -59,7 +59,7 @@ function addImportCommand<Options>(
             await prepared.write();
           }
           for (const [label, count] of Object.entries(
-            prepared.notableCounts ?? {},
+            prepared.summaryCounts ?? {},
           )) {
             if (count > 0) {
               console.log(`${label}: ${count}.`);

@@ -101,7 +101,7 @@ function parseSchedule(
   { date, weekdays, from, to }: ScheduleCells,
   context: z.RefinementCtx,
 ): Schedule {
-  const refuse = (field: keyof ScheduleCells, message: string): never => {
+  const rejectCell = (field: keyof ScheduleCells, message: string): never => {
     context.addIssue({ code: 'custom', path: [field], message });
     return z.NEVER;
   };
@@ -110,32 +110,35 @@ function parseSchedule(
     // Many plans show the weekday beside the date.
     return !weekdays || weekdays.join() === String(weekday)
       ? { from: date, to: date, weekdays: [weekday] }
-      : refuse(
+      : rejectCell(
           'weekdays',
           `The value is not the weekday of ${date}. A recurring shift has "Von" and "Bis" instead of a date.`,
         );
   }
   if (date || !weekdays || !from || !to) {
-    return refuse(
+    return rejectCell(
       'date',
       'Give either a date, or all of "Wochentage", "Von" and "Bis".',
     );
   }
   if (to < from) {
-    return refuse(
+    return rejectCell(
       'to',
       `The last date ${to} is before the first date ${from}.`,
     );
   }
   if (countDaysBetween(from, to) > MAX_RANGE_DAYS) {
-    return refuse(
+    return rejectCell(
       'to',
       `The range from ${from} to ${to} is longer than two years.`,
     );
   }
   return listDayOffsets({ from, to, weekdays }).length > 0
     ? { from, to, weekdays }
-    : refuse('weekdays', `None of the weekdays occurs from ${from} to ${to}.`);
+    : rejectCell(
+        'weekdays',
+        `None of the weekdays occurs from ${from} to ${to}.`,
+      );
 }
 
 export function createShiftRowSchema(

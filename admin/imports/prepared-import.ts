@@ -16,6 +16,6 @@ export interface PreparedImport {
   subject: string;
   changes: Change[];
   /** Counts by label. Those above 0 are shown with the summary. */
-  notableCounts?: Record<string, number>;
+  summaryCounts?: Record<string, number>;
   write(): Promise<void>;
 }

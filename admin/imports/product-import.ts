@@ -15,7 +15,7 @@ export async function prepareProductImport({
   return {
     subject: 'Products',
     changes: plan.changes,
-    notableCounts: { Files: plan.uploads.size },
+    summaryCounts: { Files: plan.uploads.size },
     write: () => writeProducts(context, plan),
   };
 }

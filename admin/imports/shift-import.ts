@@ -59,7 +59,7 @@ export async function prepareShiftImport({
   return {
     subject: 'Shifts',
     changes: plan.changes,
-    notableCounts: {
+    summaryCounts: {
       'Shifts without a user': shifts.filter(({ userId }) => !userId).length,
       'Shifts that stay cancelled (see --restore-cancelled)':
         shifts.filter(isCancelled).length,

@@ -19,7 +19,7 @@ export async function prepareSiteImport({
   return {
     subject: 'Sites',
     changes,
-    notableCounts: {
+    summaryCounts: {
       'Sites without coordinates, and so without a distance check':
         changes.filter(({ document }) => document.lat === null).length,
     },
@@ -43,7 +43,7 @@ export async function prepareTaskImport({
   return {
     subject: 'Task lists of sites',
     changes,
-    notableCounts: { Tasks: rows.length },
+    summaryCounts: { Tasks: rows.length },
     write: () => writeChanges(context, changes),
   };
 }

@@ -21,7 +21,7 @@ export async function prepareUserImport({
   return {
     subject: 'Users',
     changes: accounts.map(({ userChange }) => userChange),
-    notableCounts: {
+    summaryCounts: {
       'Users who stay deactivated (see activate-user)': accounts.filter(
         ({ user }) => !user.isActive,
       ).length,

@@ -104,12 +104,3 @@ export async function createCompany(
   }
   return writeCompany(context, plan);
 }
-
-export async function updateCompany(
-  context: AdminContext,
-  code: string,
-  settings: CompanySettings,
-): Promise<Company> {
-  const stored = await readCompany(context, code);
-  return writeCompany(context, planCompany(stored.code, stored, settings));
-}

@@ -25,14 +25,14 @@ export function assertNoIssues(issues: readonly InputIssue[]): void {
   }
 }
 
-const MAX_LISTED_PROBLEM_COUNT = 100;
+const MAX_LISTED_ERROR_COUNT = 100;
 
 /** Returns the message for a run that stops before its first write. */
-export function listProblems(problems: readonly string[]): string {
-  const omittedCount = problems.length - MAX_LISTED_PROBLEM_COUNT;
+export function formatErrorList(errors: readonly string[]): string {
+  const omittedCount = errors.length - MAX_LISTED_ERROR_COUNT;
   return [
-    ...problems.slice(0, MAX_LISTED_PROBLEM_COUNT),
+    ...errors.slice(0, MAX_LISTED_ERROR_COUNT),
     ...(omittedCount > 0 ? [`… and ${omittedCount} more.`] : []),
-    `Errors: ${problems.length}. Nothing was written.`,
+    `Errors: ${errors.length}. Nothing was written.`,
   ].join('\n');
 }

@@ -4,7 +4,7 @@ import type { InputIssue } from './errors';
 const ID_LENGTH = 24;
 
 /** Makes names equal that differ only in letter case, spacing or Unicode composition. */
-export function normalizeName(name: string): string {
+function normalizeName(name: string): string {
   return name.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
 }
 
@@ -26,20 +26,6 @@ export function indexById<Document extends { id: string }>(
   documents: readonly Document[],
 ): Map<string, Document> {
   return new Map(documents.map(document => [document.id, document]));
-}
-
-export function groupByKey<Item, Key>(
-  items: readonly Item[],
-  getKey: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
 }
 
 /** Reports each input whose key an earlier input has. `keys` holds one key per input. */

@@ -1,10 +1,11 @@
 import { isCancelled } from '../../src/domain/calendar/shift-plan';
+import { groupItems } from '../../src/domain/dispatch/group-items';
 import type { Shift } from '../../src/domain/schemas/shift';
 import type { User } from '../../src/domain/schemas/user';
 import { getBerlinInterval } from '../../src/domain/time/berlin-time';
 import { listPlannedDocuments } from './changes';
 import type { InputIssue } from './errors';
-import { groupByKey, indexById } from './keys';
+import { indexById } from './keys';
 import type { ShiftPlan } from './shifts';
 
 /** Returns the input index of each shift that the plan creates, restores or gives another end. */
@@ -43,7 +44,7 @@ export function findShiftOverlaps(plan: ShiftPlan): InputIssue[] {
     ...plan.storedShifts,
     ...indexById(listPlannedDocuments(plan.changes)),
   ]);
-  const shiftsByUserId = groupByKey(
+  const shiftsByUserId = groupItems(
     [...shiftsById.values()].filter(
       shift => shift.userId !== null && !isCancelled(shift),
     ),
@@ -56,10 +57,10 @@ export function findShiftOverlaps(plan: ShiftPlan): InputIssue[] {
         ? [later, earlier]
         : [earlier, later];
       const inputIndex = inputIndexesById.get(shift.id);
-      const remedy = plan.storedShifts.has(other.id)
+      const suggestion = plan.storedShifts.has(other.id)
         ? 'Cancel that stored shift with cancel-shifts'
         : 'Correct one of the two rows';
-      const message = `The shift overlaps the user's shift on ${other.date} from ${other.start} to ${other.end}. ${remedy}, or pass --allow-overlaps.`;
+      const message = `The shift overlaps the user's shift on ${other.date} from ${other.start} to ${other.end}. ${suggestion}, or pass --allow-overlaps.`;
       return inputIndex === undefined
         ? []
         : [{ inputIndex, field: 'start', message }];

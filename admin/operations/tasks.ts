@@ -1,3 +1,4 @@
+import { groupItems } from '../../src/domain/dispatch/group-items';
 import type { Company } from '../../src/domain/schemas/company';
 import type { Room, Site } from '../../src/domain/schemas/site';
 import {
@@ -8,7 +9,7 @@ import {
 } from './changes';
 import type { AdminContext } from './context';
 import { AdminError, assertNoIssues } from './errors';
-import { deriveId, findDuplicateKeys, groupByKey } from './keys';
+import { deriveId, findDuplicateKeys } from './keys';
 import { readSitesById } from './sites';
 
 /** Below Firestore's limit of 1 MiB per document, with room for the site's other fields. */
@@ -63,7 +64,7 @@ export async function planTasks(
     ),
   );
   const storedSites = await readSitesById(context, company);
-  const tasksBySiteId = groupByKey(inputs, task => task.siteId);
+  const tasksBySiteId = groupItems(inputs, task => task.siteId);
   return [...tasksBySiteId].map(([siteId, siteTasks]) => {
     const site = storedSites.get(siteId);
     if (!site) {

@@ -1,3 +1,4 @@
+import { groupItems } from '../../src/domain/dispatch/group-items';
 import type { ChatThread } from '../../src/domain/schemas/chat';
 import type { Company } from '../../src/domain/schemas/company';
 import { buildThreadsQuery } from './admin-queries';
@@ -8,7 +9,7 @@ import {
   writeChanges,
 } from './changes';
 import type { AdminContext } from './context';
-import { deriveId, groupByKey, indexById } from './keys';
+import { deriveId, indexById } from './keys';
 import { readDocuments } from './read-documents';
 
 /** The key is `name`. Inputs with the same name add up to one team. */
@@ -26,7 +27,7 @@ export async function planTeams(
   const storedThreads = indexById(
     await readDocuments(context, buildThreadsQuery(company.id)),
   );
-  const inputsByThreadId = groupByKey(
+  const inputsByThreadId = groupItems(
     inputs,
     ({ name }) => `team_${deriveId(company.id, 'team', name)}`,
   );

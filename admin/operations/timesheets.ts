@@ -1,4 +1,5 @@
 import { getHolidaysByDate } from '../../src/domain/calendar/holidays';
+import { groupItems } from '../../src/domain/dispatch/group-items';
 import type { Absence } from '../../src/domain/schemas/absence';
 import type { Company } from '../../src/domain/schemas/company';
 import type { TimeEntry } from '../../src/domain/schemas/time-entry';
@@ -29,7 +30,6 @@ import { type Account, readAccounts } from './accounts';
 import { buildAbsencesQuery, buildTimeEntriesQuery } from './admin-queries';
 import type { AdminContext } from './context';
 import { AdminError } from './errors';
-import { groupByKey } from './keys';
 import { readDocuments } from './read-documents';
 import { readSitesById } from './sites';
 
@@ -90,7 +90,7 @@ function buildPersonTimesheet(
   account: Account,
   timesheet: Timesheet,
   periods: PremiumPeriods,
-  listEntry: (entry: TimeEntry) => ListedEntry,
+  toListedEntry: (entry: TimeEntry) => ListedEntry,
 ): PersonTimesheet {
   const countedLines = timesheet.days
     .flatMap(day => day.countedEntries)
@@ -98,7 +98,7 @@ function buildPersonTimesheet(
       const { entry, countedMinutes } = countedEntry;
       const { netMinutes, ...workingTime } = calculateWorkingTime(entry);
       return {
-        ...listEntry(entry),
+        ...toListedEntry(entry),
         ...workingTime,
         ...calculatePremiumMinutes(countedEntry, periods),
         overlapMinutes: netMinutes - countedMinutes,
@@ -114,7 +114,7 @@ function buildPersonTimesheet(
     openEntries: timesheet.days
       .flatMap(day => day.entries)
       .filter(isOpen)
-      .map(listEntry),
+      .map(toListedEntry),
     nightMinutes: sumField('nightMinutes'),
     sundayMinutes: sumField('sundayMinutes'),
     holidayMinutes: sumField('holidayMinutes'),
@@ -151,17 +151,17 @@ export async function readTimesheets(
   ]);
   const accounts = [...(await readAccounts(context, company)).values()];
   const userIds = new Set(accounts.map(({ user }) => user.id));
-  const orphan = allEntries.find(({ userId }) => !userIds.has(userId));
-  if (orphan) {
+  const orphanedEntry = allEntries.find(({ userId }) => !userIds.has(userId));
+  if (orphanedEntry) {
     throw new AdminError(
-      `timeEntries/${orphan.id} belongs to the user ${orphan.userId}, who has no account. The export would lack these hours.`,
+      `timeEntries/${orphanedEntry.id} belongs to the user ${orphanedEntry.userId}, who has no account. The export would lack these hours.`,
     );
   }
 
-  const entriesByUserId = groupByKey(allEntries, ({ userId }) => userId);
-  const absencesByUserId = groupByKey(allAbsences, ({ userId }) => userId);
+  const entriesByUserId = groupItems(allEntries, ({ userId }) => userId);
+  const absencesByUserId = groupItems(allAbsences, ({ userId }) => userId);
   const getPeriods = createPeriodLookup(company, month);
-  const listEntry = (entry: TimeEntry): ListedEntry => ({
+  const toListedEntry = (entry: TimeEntry): ListedEntry => ({
     entry,
     siteName: sitesById.get(entry.siteId ?? '')?.name ?? null,
   });
@@ -175,7 +175,7 @@ export async function readTimesheets(
     const calendar = { company, user };
     const timesheet = buildTimesheet({ month, calendar, entries, absences });
     return [
-      buildPersonTimesheet(account, timesheet, getPeriods(user), listEntry),
+      buildPersonTimesheet(account, timesheet, getPeriods(user), toListedEntry),
     ];
   });
   const collator = new Intl.Collator('de');

@@ -47,12 +47,12 @@ function drawSlip(
   { user, username, password }: PasswordSlip,
   issuedAt: number,
 ): void {
-  const oneLine = { width: SLIP_WIDTH, height: 14, ellipsis: true };
+  const singleLineOptions = { width: SLIP_WIDTH, height: 14, ellipsis: true };
   setTextStyle(pdf, { size: 10, font: 'bold', color: COLORS.primary }).text(
     `Glanzzeit · ${company.name}`,
     MARGIN,
     top + 16,
-    oneLine,
+    singleLineOptions,
   );
   drawFittedText(pdf, user.displayName, MARGIN, top + 43);
   const fields = [

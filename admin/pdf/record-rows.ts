@@ -18,7 +18,7 @@ export const RECORD_COLUMNS = [
   { field: 'site', header: 'Objekt', width: 133, align: 'left' },
   { field: 'start', header: 'Beginn', width: 42, align: 'right' },
   { field: 'end', header: 'Ende', width: 50, align: 'right' },
-  { field: 'pause', header: 'Pause', width: 42, align: 'right' },
+  { field: 'breakDuration', header: 'Pause', width: 42, align: 'right' },
   { field: 'duration', header: 'Dauer', width: 44, align: 'right' },
   { field: 'recordedDate', header: 'Erfasst am', width: 62, align: 'right' },
   { field: 'remark', header: 'Bemerkung', width: 88, align: 'left' },
@@ -44,11 +44,12 @@ function buildEntryRow({ entry, siteName }: ListedEntry): RecordRow {
 
 function buildCountedRow(line: CountedLine): RecordRow {
   const { recordedBreakMinutes, autoBreakMinutes, overlapMinutes } = line;
-  const pause = formatDuration(recordedBreakMinutes + autoBreakMinutes);
+  const breakDuration = formatDuration(recordedBreakMinutes + autoBreakMinutes);
   const duration = formatDuration(line.countedMinutes);
   return {
     ...buildEntryRow(line),
-    pause: autoBreakMinutes > 0 ? `(A) ${pause}` : pause,
+    breakDuration:
+      autoBreakMinutes > 0 ? `(A) ${breakDuration}` : breakDuration,
     duration: overlapMinutes > 0 ? `(Ü) ${duration}` : duration,
   };
 }

@@ -96,13 +96,13 @@ function drawTable(pdf: Pdf, rows: readonly RecordRow[]): void {
 }
 
 /** Draws labelled values side by side, in equal columns. */
-function drawFacts(
+function drawFields(
   pdf: Pdf,
-  facts: readonly (readonly [string, string])[],
+  fields: readonly (readonly [string, string])[],
 ): void {
-  const columnWidth = CONTENT_WIDTH / facts.length;
+  const columnWidth = CONTENT_WIDTH / fields.length;
   const top = pdf.y;
-  const bottoms = facts.map(([label, value], index) => {
+  const bottoms = fields.map(([label, value], index) => {
     const options = { width: columnWidth - 8 };
     setTextStyle(pdf, CAPTION).text(
       label,
@@ -118,7 +118,7 @@ function drawFacts(
 
 function drawTotals(pdf: Pdf, person: PersonTimesheet): void {
   const { netMinutes, absenceTotals } = person.timesheet;
-  drawFacts(pdf, [
+  drawFields(pdf, [
     ['Arbeitszeit', formatDuration(netMinutes)],
     ['Nacht (22–5 Uhr)', formatDuration(person.nightMinutes)],
     ['Sonntagsarbeit', formatDuration(person.sundayMinutes)],
@@ -184,7 +184,7 @@ export function renderWorkingTimeRecord(
       'Aufzeichnung nach § 17 Mindestlohngesetz',
     );
     pdf.y += 14;
-    drawFacts(pdf, [
+    drawFields(pdf, [
       ['Arbeitnehmer/in', displayName],
       ['Personalnummer', personnelNumber ?? '–'],
       ['Arbeitgeber', company.name],

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import {
   AdminError,
   InvalidInputError,
-  listProblems,
+  formatErrorList,
 } from '../operations/errors';
 import type { Table } from './table';
 
@@ -25,7 +25,7 @@ function createRowError(table: Table, issues: RowIssue[]): AdminError {
       const column = header ? `, column "${header}"` : '';
       return `${table.path}, row ${rowNumber}${column}: ${message}`;
     });
-  return new AdminError(listProblems([...new Set(lines)]));
+  return new AdminError(formatErrorList([...new Set(lines)]));
 }
 
 /** Parses every row, and throws one error that lists all invalid cells. */
@@ -35,9 +35,9 @@ export function parseRows<Value>(
 ): ParsedRow<Value>[] {
   const parsedRows: ParsedRow<Value>[] = [];
   const issues: RowIssue[] = [];
-  for (const { rowNumber, cells, strayValue } of table.rows) {
-    if (strayValue !== undefined) {
-      const message = `The value "${strayValue}" has no column header. If it belongs to the cell before it, put that cell in double quotes.`;
+  for (const { rowNumber, cells, unlabelledValue } of table.rows) {
+    if (unlabelledValue !== undefined) {
+      const message = `The value "${unlabelledValue}" has no column header. If it belongs to the cell before it, put that cell in double quotes.`;
       issues.push({ rowNumber, message });
       continue;
     }

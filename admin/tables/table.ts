@@ -9,7 +9,7 @@ export interface TableRow {
   /** Text by field: `null` for an empty cell, missing for a column that the file lacks. */
   cells: Record<string, string | null>;
   /** The first value that stands under no header. */
-  strayValue?: string;
+  unlabelledValue?: string;
 }
 
 export interface Table {
@@ -122,10 +122,10 @@ function toTableRow(
   });
   // An unlabelled column on the left, such as row numbers, cannot come from a split cell.
   const firstIndex = texts.findIndex(Boolean);
-  const strayValue = values.find(
+  const unlabelledValue = values.find(
     (value, index) => value && index > firstIndex && !texts[index],
   );
-  return { rowNumber, cells, strayValue };
+  return { rowNumber, cells, unlabelledValue };
 }
 
 /** Reads the rows below the header. Empty rows and repeats of the header are skipped. */

@@ -33,6 +33,6 @@ export function createImporter<Options extends object>(
     const table = await readTable(path, columns);
     const prepared = await prepareImport({ context, company, table, options });
     await prepared.write();
-    return { ...countChanges(prepared.changes), ...prepared.notableCounts };
+    return { ...countChanges(prepared.changes), ...prepared.summaryCounts };
   };
 }
