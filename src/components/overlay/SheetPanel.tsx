@@ -8,6 +8,7 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +16,7 @@ import { useTheme } from '../../hooks/useTheme';
 import {
   MOTION_DURATION_MS,
   radius,
+  SHORT_WINDOW_HEIGHT,
   spacing,
   TOUCH_TARGET,
 } from '../../themes/tokens';
@@ -51,6 +53,8 @@ export function SheetPanel({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const hasIcon = icon !== undefined && height >= SHORT_WINDOW_HEIGHT;
   const [dragOffset] = useState(() => new Animated.Value(0));
 
   const dragResponder = useMemo(
@@ -138,8 +142,8 @@ export function SheetPanel({
             style={styles.scrollView}
             contentContainerStyle={styles.content}
           >
-            {icon && <IconTile icon={icon} tone={tone} size="medium" />}
-            <AppText role="heading" variant={icon ? 'title' : 'headline'}>
+            {hasIcon && <IconTile icon={icon} tone={tone} size="medium" />}
+            <AppText role="heading" variant={hasIcon ? 'title' : 'headline'}>
               {title}
             </AppText>
             {message ? (
