@@ -46,7 +46,7 @@ export function EntryFlags({
     });
     return accuracyMeters === null
       ? text
-      : `${text} (± ${formatDistance(accuracyMeters, t, language)})`;
+      : `${text} (±\u00a0${formatDistance(accuracyMeters, t, language)})`;
   }
 
   return flags.map(flag => (
