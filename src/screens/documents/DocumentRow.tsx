@@ -15,6 +15,7 @@ import { IconTile } from '../../components/IconTile';
 import { WrapRow } from '../../components/WrapRow';
 import { getBerlinDate } from '../../domain/time/berlin-time';
 import { useFormats } from '../../hooks/useFormats';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import type { DocumentItem } from '../../hooks/usePublishedDocuments';
 import { spacing } from '../../themes/tokens';
 
@@ -29,8 +30,12 @@ export function DocumentRow({ document, readAt }: DocumentItem): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateWithYear } = useFormats();
+  const isTextLarge = useIsTextLarge();
   const isBriefing = document.category === 'briefing';
   const isConfirmed = isBriefing && readAt !== null;
+  const appearance = isConfirmed
+    ? CONFIRMED_APPEARANCE
+    : CATEGORY_APPEARANCES[document.category];
   const dateText = isConfirmed
     ? t('documents.confirmedOn', {
         date: formatDateWithYear(getBerlinDate(readAt)),
@@ -50,13 +55,12 @@ export function DocumentRow({ document, readAt }: DocumentItem): ReactElement {
       }
       style={styles.row}
     >
-      <IconTile
-        {...(isConfirmed
-          ? CONFIRMED_APPEARANCE
-          : CATEGORY_APPEARANCES[document.category])}
-      />
+      {!isTextLarge && <IconTile {...appearance} />}
       <View style={styles.texts}>
-        <AppText weight={readAt === null ? 'bold' : 'medium'}>
+        <AppText
+          android_hyphenationFrequency="normal"
+          weight={readAt === null ? 'bold' : 'medium'}
+        >
           {document.title}
         </AppText>
         <WrapRow>

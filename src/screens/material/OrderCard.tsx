@@ -19,6 +19,7 @@ import type { Order, OrderLine } from '../../domain/schemas/order';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormats } from '../../hooks/useFormats';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useDocument } from '../../hooks/useQuery';
 import { orderRepeated } from '../../redux/orders/order-draft-slice';
 import { selectProductsById } from '../../redux/products/product-selectors';
@@ -98,16 +99,19 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
 
 function OrderLineRow({ line }: { line: OrderLine }): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const product = useAppSelector(
     state => selectProductsById(state)[line.productId],
   );
   return (
     <View accessible style={styles.line}>
-      <ProductImage
-        imagePath={product?.imagePath ?? null}
-        size={LINE_IMAGE_SIZE}
-      />
-      <AppText style={styles.name}>
+      {!isTextLarge && (
+        <ProductImage
+          imagePath={product?.imagePath ?? null}
+          size={LINE_IMAGE_SIZE}
+        />
+      )}
+      <AppText android_hyphenationFrequency="normal" style={styles.name}>
         {line.productName ?? product?.name ?? t('material.product.title')}
       </AppText>
       <AppText weight="bold" style={styles.quantity}>{`× ${line.qty}`}</AppText>

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import type { Product } from '../../domain/schemas/product';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { spacing, TOUCH_TARGET } from '../../themes/tokens';
 import { ProductImage } from './ProductImage';
 import { QuantityStepper } from './QuantityStepper';
@@ -21,6 +22,7 @@ export const ProductRow = memo(function ProductRowContent({
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_ONE_LINE;
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={styles.row}>
@@ -31,7 +33,9 @@ export const ProductRow = memo(function ProductRowContent({
         }
         style={styles.link}
       >
-        <ProductImage imagePath={product.imagePath} size={IMAGE_SIZE} />
+        {!isTextLarge && (
+          <ProductImage imagePath={product.imagePath} size={IMAGE_SIZE} />
+        )}
         <View style={styles.texts}>
           <AppText weight="medium" android_hyphenationFrequency="normal">
             {product.name}
