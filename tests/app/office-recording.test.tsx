@@ -20,7 +20,7 @@ async function launchAtEmployee() {
   await openTab(app, 'Office');
   await pressButton(app, 'Employees');
   await pressButton(app, employee.displayName);
-  return { app, office, employee, shift };
+  return { app, office, employee, site, shift };
 }
 
 test("a time that the office records from an employee's timesheet counts at once", async () => {
@@ -73,4 +73,20 @@ test('the office may record a sick note that began a week ago', async () => {
   expect(
     await readDocuments('absences', { userId: employee.id }),
   ).toMatchObject([{ type: 'sick', from, to: TODAY, status: 'approved' }]);
+});
+
+test('a sick note that the office records leads to the shifts it leaves uncovered', async () => {
+  const { app, employee, site } = await launchAtEmployee();
+  await createShift(employee, site, {
+    date: TODAY,
+    start: '17:00',
+    end: '20:00',
+  });
+  await pressButton(app, 'Sick note');
+
+  await pressButton(app, 'Save');
+
+  expect(
+    await app.findByRole('button', { name: 'Request cover' }),
+  ).toBeOnTheScreen();
 });

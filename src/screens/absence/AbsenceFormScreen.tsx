@@ -48,7 +48,10 @@ export function AbsenceFormScreen({
   const today = useToday();
   const employee = useEmployee(params.userId);
   const { isOwn } = employee;
-  const { form, saveAbsence } = useAbsenceRequest(employee, params.type);
+  const { absenceId, form, saveAbsence } = useAbsenceRequest(
+    employee,
+    params.type,
+  );
   const { errors, isDirty, isSubmitted, isSubmitting } = form.formState;
   const { type, from, to, note } = form.watch();
   const photoDraft = usePhotoDraft({
@@ -109,7 +112,7 @@ export function AbsenceFormScreen({
       navigation.popTo('Absences', { type: listType });
     } else {
       showToast(t('timesheet.form.saved'));
-      navigation.goBack();
+      navigation.replace('AbsenceShifts', { absenceId });
     }
   }
 

@@ -22,6 +22,7 @@ import { selectDocumentsById } from '../../redux/cache/cache-selectors';
 import { getAbsencesQuery } from '../../redux/cache/employee-queries';
 
 interface AbsenceRequest {
+  absenceId: string;
   form: UseFormReturn<AbsenceValues>;
   /** Takes validated values, and resolves to whether they were saved. */
   saveAbsence(values: AbsenceValues, photoKey?: string): Promise<boolean>;
@@ -79,5 +80,5 @@ export function useAbsenceRequest(
     return recordAbsence({ ...fields, absenceId, userId: employee.userId });
   }
 
-  return { form, saveAbsence };
+  return { absenceId, form, saveAbsence };
 }
