@@ -1,6 +1,15 @@
 import { MAX_MESSAGE_LENGTH } from '../../../src/domain/schemas/chat';
 import { PEOPLE } from '../../demo/content/people';
+import type { PreviewPage } from '../../playwright/preview-page';
 import type { ScenarioContext } from '../scenario';
+
+async function waitForPhoto(app: PreviewPage): Promise<void> {
+  await app.page
+    .getByRole('button', { name: app.t('chat.photo'), exact: true })
+    .locator('img')
+    .first()
+    .waitFor({ state: 'attached' });
+}
 
 async function captureEmployeeChat({
   app,
@@ -16,11 +25,13 @@ async function captureEmployeeChat({
   await capture('threads');
   await app.pressText(/Sieht toll aus/);
   await app.waitForText('Sieht toll aus, Ivana!');
+  await waitForPhoto(app);
   await capture('team-thread');
   await app.pressButton(t('common.back'));
 
   await app.pressText(t('common.tabs.office'));
   await app.waitForText('Das ist die letzte Flasche.');
+  await waitForPhoto(app);
   await capture('office-thread');
   await app.goOffline();
   await app.fillField(t('chat.message'), 'Super, danke!');
