@@ -1,6 +1,8 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
+import { getYear } from '../../domain/time/calendar-date';
 import { useFormats } from '../../hooks/useFormats';
+import { useToday } from '../../hooks/useToday';
 import { DateTimeField } from './DateTimeField';
 import type { FieldProps } from './FormField';
 
@@ -17,14 +19,15 @@ export function DateField({
   value,
   ...fieldProps
 }: DateFieldProps): ReactElement {
-  const { formatLongDate } = useFormats();
+  const { formatDateWithYear, formatLongDate } = useFormats();
+  const isCurrentYear = getYear(value) === getYear(useToday());
   return (
     <DateTimeField
       {...fieldProps}
       mode="date"
       icon={CalendarDays}
       pickerValue={value}
-      text={formatLongDate(value)}
+      text={isCurrentYear ? formatLongDate(value) : formatDateWithYear(value)}
     />
   );
 }

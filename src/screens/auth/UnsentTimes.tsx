@@ -33,7 +33,6 @@ export function UnsentTimes(): ReactElement | null {
   }
 
   function describeEntry({
-    date,
     siteId,
     breaks,
     breakMinutes,
@@ -42,7 +41,6 @@ export function UnsentTimes(): ReactElement | null {
       ? [formatMinutes(breakMinutes)]
       : breaks.map(({ start, end }) => formatPeriod(start, end));
     return [
-      formatShortDate(date),
       siteId && sites[siteId]?.name,
       ...breakTexts.map(period => t('auth.unsent.break', { period })),
     ]
@@ -62,6 +60,7 @@ export function UnsentTimes(): ReactElement | null {
             key={entry.id}
             title={formatPeriod(entry.clockIn, entry.clockOut)}
             titleWeight="bold"
+            value={formatShortDate(entry.date)}
             subtitle={describeEntry(entry)}
           />
         ))}
