@@ -21,6 +21,7 @@ import { MAX_ENTRY_MINUTES } from '../../domain/working-time/net-time';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useEmployee } from '../../hooks/useEmployee';
 import { useFormats } from '../../hooks/useFormats';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useScrollToError } from '../../hooks/useScrollToError';
 import { useToast } from '../../hooks/useToast';
 import { useToday } from '../../hooks/useToday';
@@ -58,6 +59,7 @@ export function ManualEntryForm({
   const formats = useFormats();
   const showToast = useToast();
   const today = useToday();
+  const isTextLarge = useIsTextLarge();
   const employee = useEmployee(params.userId);
   const { form, saveEntry } = useManualEntry(employee, params, defaultValues);
   const { errors, isDirty, isSubmitted, isSubmitting } = form.formState;
@@ -110,6 +112,7 @@ export function ManualEntryForm({
     }
   }
 
+  const timeStyle = isTextLarge ? styles.fullWidthTime : styles.time;
   const endsNextDay = values.end !== '' && isOvernight(values);
   return (
     <Screen
@@ -156,7 +159,7 @@ export function ManualEntryForm({
           value={values.start}
           error={getError('start')}
           onChange={value => changeField('start', value)}
-          style={styles.time}
+          style={timeStyle}
         />
         <TimeField
           label={t('timesheet.form.end')}
@@ -164,7 +167,7 @@ export function ManualEntryForm({
           error={getError('end')}
           hint={endsNextDay ? t('timesheet.form.nextDay') : undefined}
           onChange={value => changeField('end', value)}
-          style={styles.time}
+          style={timeStyle}
         />
       </View>
       <View onLayout={trackFields('breakMinutes')}>
@@ -190,4 +193,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.lg },
   times: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   time: { flexGrow: 1, flexBasis: 130 },
+  fullWidthTime: { width: '100%' },
 });
