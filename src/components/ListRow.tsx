@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { CONTROL_HEIGHT, spacing } from '../themes/tokens';
 import type { Tone } from '../themes/tones';
 import { AppPressable } from './AppPressable';
@@ -11,8 +12,6 @@ import { IconTile } from './IconTile';
 
 /** Below this width, a wide `trailing` element moves to its own line. */
 const MIN_CONTENT_WIDTH = 112;
-/** Above this font scale, the title needs the width of the decorative icon. */
-const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 export interface ListRowProps {
   title: string;
@@ -48,8 +47,8 @@ export function ListRow({
   disabled = false,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const isIconVisible = fontScale <= MAX_FONT_SCALE_WITH_ICON;
+  // A large title needs the width of the decorative icon.
+  const isIconVisible = !useIsTextLarge();
   const content = (
     <>
       {icon && isIconVisible ? <IconTile icon={icon} tone={tone} /> : leading}

@@ -99,7 +99,7 @@ export function TabBar({
   };
   const { width } = useWindowDimensions();
   const tabs = TABS.filter(({ name }) => state.routeNames.includes(name));
-  const isCompact = width / tabs.length < INDICATOR_WIDTH + spacing.sm;
+  const isCompact = width / tabs.length < INDICATOR_WIDTH + spacing.md;
   const selectedName = state.routeNames[state.index];
 
   return (

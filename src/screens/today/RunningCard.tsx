@@ -4,7 +4,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -27,7 +27,11 @@ import { useIsOverMaxDuration } from '../../hooks/useIsOverMaxDuration';
 import { useDocument } from '../../hooks/useQuery';
 import { useShiftProgress } from '../../hooks/useShiftProgress';
 import { selectDocument } from '../../redux/cache/cache-selectors';
-import { spacing, TOUCH_TARGET } from '../../themes/tokens';
+import {
+  SHORT_WINDOW_HEIGHT,
+  spacing,
+  TOUCH_TARGET,
+} from '../../themes/tokens';
 import { NoLocationBadge } from './NoLocationBadge';
 
 /** `shift` is missing if it was reassigned after Start. */
@@ -88,6 +92,10 @@ export function RunningCard({
     selectDocument(state, 'shifts', entry.shiftId),
   );
   const isForgotten = useIsOverMaxDuration(entry);
+  const { height, fontScale } = useWindowDimensions();
+  // On a short screen, the note would push Break and End out of view.
+  const isNoteLast =
+    height / fontScale < SHORT_WINDOW_HEIGHT && Boolean(shift?.importantNote);
   const openBreak = findOpenBreak(entry);
   const breakMinutes = calculateWorkingTime({
     ...entry,
@@ -99,7 +107,7 @@ export function RunningCard({
       : formatDateTime(entry.clockIn);
 
   return (
-    <Card variant="inverse" style={!isForgotten && styles.card}>
+    <Card variant="inverse" style={!isForgotten && !isNoteLast && styles.card}>
       <WrapRow spread>
         {openBreak ? (
           <Badge
@@ -140,9 +148,10 @@ export function RunningCard({
           message={t('today.forgotten.message')}
         />
       ) : (
-        <ImportantNote shift={shift} />
+        !isNoteLast && <ImportantNote shift={shift} />
       )}
       <ClockButtons entry={entry} placement="card" />
+      {!isForgotten && isNoteLast && <ImportantNote shift={shift} />}
     </Card>
   );
 }

@@ -14,6 +14,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormats } from '../../hooks/useFormats';
 import { selectCurrentUser } from '../../redux/session/session-selectors';
 import { spacing } from '../../themes/tokens';
+import { regionFontScales } from '../../themes/typography';
 
 function getPartOfDay(now: number): 'morning' | 'day' | 'evening' {
   const timeOfDay = getBerlinTimeOfDay(now);
@@ -48,11 +49,19 @@ export function TodayHeader({
   return (
     <View style={styles.header}>
       <Avatar name={displayName} status={getAvatarStatus(runningEntry)} />
-      <View style={styles.texts}>
-        <AppText variant="secondary" color="textMuted">
+      <View testID="screen-title" style={styles.texts}>
+        <AppText
+          variant="secondary"
+          color="textMuted"
+          maxFontSizeMultiplier={regionFontScales.screenHeader}
+        >
           {formatLongDate(getBerlinDate(now))}
         </AppText>
-        <AppText role="heading" variant="headline">
+        <AppText
+          role="heading"
+          variant="headline"
+          maxFontSizeMultiplier={regionFontScales.screenHeader}
+        >
           {t(`today.greeting.${getPartOfDay(now)}`, {
             name: displayName.split(' ')[0],
           })}
