@@ -9,6 +9,7 @@ import { MediaImage } from '../../components/media/MediaImage';
 import { REPORT_KIND_APPEARANCES } from '../../components/report-appearance';
 import type { Report } from '../../domain/schemas/report';
 import { useFormats } from '../../hooks/useFormats';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useDocument } from '../../hooks/useQuery';
 import { radius, spacing } from '../../themes/tokens';
 import { OfficeReply } from './OfficeReply';
@@ -21,6 +22,7 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
   const navigation = useNavigation();
   const { formatDateTime } = useFormats();
   const { document: site } = useDocument('sites', report.siteId);
+  const isTextLarge = useIsTextLarge();
   const [firstPhotoKey] = report.photoPaths;
 
   return (
@@ -30,7 +32,7 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
       }
     >
       <View style={styles.head}>
-        <IconTile {...REPORT_KIND_APPEARANCES[report.kind]} />
+        {!isTextLarge && <IconTile {...REPORT_KIND_APPEARANCES[report.kind]} />}
         <View style={styles.texts}>
           <AppText weight="bold">{t(`reports.kinds.${report.kind}`)}</AppText>
           {site && (
