@@ -7,31 +7,33 @@ import {
   getInstantToday,
 } from '../support/factories';
 
-/** Returns the decoded pixels of the first thumbnail as a data URL. */
-function readThumbnailPixels(app: PreviewPage) {
-  return app.page
+/** Runs in the page, which lacks Babel's helpers, so it uses neither `async` nor array destructuring. */
+function readPixels(image: HTMLImageElement) {
+  const canvas = document.createElement('canvas');
+  canvas.width = image.naturalWidth;
+  canvas.height = image.naturalHeight;
+  const context = canvas.getContext('2d')!;
+  context.drawImage(image, 0, 0);
+  // A point inside the stamp's dark box, in the padding to the right of its text.
+  const padding = canvas.width / 56;
+  const rgba = context.getImageData(
+    canvas.width - 1.5 * padding,
+    canvas.height - 2 * padding,
+    1,
+    1,
+  ).data;
+  return {
+    dataUrl: canvas.toDataURL(),
+    stampBrightness: Math.max(rgba[0], rgba[1], rgba[2]),
+  };
+}
+
+async function readThumbnailPixels(app: PreviewPage) {
+  const thumbnail = app.page
     .getByRole('button', { name: 'Photo 1 of 1' })
-    .locator('img')
-    .evaluate(async (image: HTMLImageElement) => {
-      await image.decode();
-      const canvas = document.createElement('canvas');
-      canvas.width = image.naturalWidth;
-      canvas.height = image.naturalHeight;
-      const context = canvas.getContext('2d')!;
-      context.drawImage(image, 0, 0);
-      // A point inside the stamp's dark box, in the padding to the right of its text.
-      const padding = canvas.width / 56;
-      const [red, green, blue] = context.getImageData(
-        canvas.width - 1.5 * padding,
-        canvas.height - 2 * padding,
-        1,
-        1,
-      ).data;
-      return {
-        dataUrl: canvas.toDataURL(),
-        stampBrightness: Math.max(red, green, blue),
-      };
-    });
+    .locator('img');
+  await thumbnail.evaluate((image: HTMLImageElement) => image.decode());
+  return thumbnail.evaluate(readPixels);
 }
 
 test('the office sees the stamped photo that an employee uploaded', async () => {
