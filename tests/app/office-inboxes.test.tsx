@@ -49,6 +49,19 @@ describe('leave', () => {
     expect(await app.findByText(/^Marek Nowak · 8/)).toBeOnTheScreen();
   });
 
+  test('a request above the entitlement shows the days over the limit', async () => {
+    const { office, employee } = await createOfficeCompany({
+      annualVacationDays: 2,
+    });
+    await createAbsence(employee, WEEK);
+
+    const app = await launchAtInbox(office, 'Absences');
+
+    expect(
+      await app.findByText('Days over the limit for 2041: 3'),
+    ).toBeOnTheScreen();
+  });
+
   test('a sick note leads to the shifts that it affects', async () => {
     const { office, employee, site } = await createOfficeCompany();
     await createShift(employee, site, { date: WEEK.from });

@@ -9,7 +9,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useWorkCalendar } from '../../hooks/useWorkCalendar';
 import { getAbsencesQuery } from '../../redux/cache/employee-queries';
 import { formatDayNumber } from '../absence/balance-texts';
-import { FactDetail, FactRow } from './FactRow';
+import { FactRow } from './FactRow';
 
 /** Shows nothing for a user without a vacation entitlement. */
 export function BalanceAfterApproval({
@@ -38,12 +38,10 @@ export function BalanceAfterApproval({
     <FactRow
       icon={isExceeded ? TriangleAlert : CalendarCheck}
       color={isExceeded ? 'danger' : undefined}
-      text={t('absence.balance.after', {
-        year,
-        number: formatDayNumber(dayCount, language),
-      })}
-    >
-      {isExceeded && <FactDetail text={t('absence.balance.exceeded')} />}
-    </FactRow>
+      text={t(
+        isExceeded ? 'absence.balance.exceeded' : 'absence.balance.after',
+        { year, number: formatDayNumber(Math.abs(dayCount), language) },
+      )}
+    />
   );
 }

@@ -9,7 +9,7 @@ import { calculateWorkingTime } from '../../domain/working-time/net-time';
 import { useFormats } from '../../hooks/useFormats';
 import { useDocument } from '../../hooks/useQuery';
 import { spacing, TOUCH_TARGET } from '../../themes/tokens';
-import { formatEntryTimes } from './entry-texts';
+import { formatEntryTimes } from '../timesheet/timesheet-texts';
 import { FactDetail } from './FactRow';
 
 /** The recorded times above the planned ones. A tap opens the day in the employee's timesheet. */
@@ -29,7 +29,7 @@ export function EntrySummary({ entry }: { entry: TimeEntry }): ReactNode {
     >
       <View style={styles.texts}>
         <AppText weight="medium">
-          {`${formats.formatShortDate(date)} · ${formatEntryTimes(entry, t, formats)}`}
+          {`${formats.formatShortDate(date)} · ${formatEntryTimes(entry, formats, t)}`}
         </AppText>
         {status === 'loaded' && (
           <FactDetail

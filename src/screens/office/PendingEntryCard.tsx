@@ -11,7 +11,7 @@ import { translateReason } from '../../i18n/entry-reasons';
 import { CardHeader } from './CardHeader';
 import type { OpenDecisionSheet } from './decision-request';
 import { DecisionButtons } from './DecisionButtons';
-import { formatEntryTimes } from './entry-texts';
+import { formatEntryTimes } from '../timesheet/timesheet-texts';
 import { EntryFlags } from './EntryFlags';
 import { EntrySummary } from './EntrySummary';
 import { FactRow } from './FactRow';
@@ -51,7 +51,7 @@ export function PendingEntryCard({
         <FactRow
           icon={ArrowLeftRight}
           text={t('timesheet.form.replaces', {
-            times: `${formats.formatShortDate(replacedEntry.date)} · ${formatEntryTimes(replacedEntry, t, formats)}`,
+            times: `${formats.formatShortDate(replacedEntry.date)} · ${formatEntryTimes(replacedEntry, formats, t)}`,
           })}
         />
       )}

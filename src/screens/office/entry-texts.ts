@@ -1,7 +1,4 @@
 import type { TFunction } from 'i18next';
-import type { TimeEntry } from '../../domain/schemas/time-entry';
-import { getEffectiveTimes } from '../../domain/working-time/net-time';
-import type { Formats } from '../../i18n/formats';
 
 const METERS_PER_KILOMETER = 1000;
 
@@ -20,16 +17,4 @@ export function formatDistance(
       maximumFractionDigits: 1,
     }),
   });
-}
-
-/** "08:00 – 12:00", or "Since 08:00" for an entry without an end. */
-export function formatEntryTimes(
-  entry: TimeEntry,
-  t: TFunction,
-  { formatTime, formatTimeRange }: Formats,
-): string {
-  const { clockIn, clockOut } = getEffectiveTimes(entry);
-  return clockOut === null
-    ? t('timesheet.since', { time: formatTime(clockIn) })
-    : formatTimeRange({ start: clockIn, end: clockOut });
 }
