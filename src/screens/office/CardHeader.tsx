@@ -9,8 +9,7 @@ import { useDocument } from '../../hooks/useQuery';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, spacing, TOUCH_TARGET } from '../../themes/tokens';
 
-/** Below this width of the name, the badge moves to its own line. */
-const MIN_NAME_WIDTH = 112;
+const NAME_SKELETON_WIDTH = 112;
 
 /** Names the record's owner, and opens their page. */
 export function CardHeader({
@@ -65,6 +64,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: TOUCH_TARGET,
   },
+  // The badge moves below the name where one line is too narrow.
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -73,10 +73,10 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   nameSkeleton: {
-    width: MIN_NAME_WIDTH,
+    width: NAME_SKELETON_WIDTH,
     height: spacing.lg,
     marginVertical: spacing.xs,
     borderRadius: radius.full,
   },
-  texts: { flexGrow: 1, flexBasis: MIN_NAME_WIDTH },
+  texts: { flexGrow: 1, maxWidth: '100%' },
 });

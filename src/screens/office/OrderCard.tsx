@@ -32,13 +32,15 @@ function OrderLineRow({ line }: { line: OrderLine }): ReactNode {
       ) : (
         <IconTile icon={Package} />
       )}
-      <View style={styles.texts}>
-        <AppText weight="medium">
-          {line.productName ?? product?.name ?? line.productId}
-        </AppText>
-        {product && <FactDetail text={product.unit} />}
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <AppText weight="medium">
+            {line.productName ?? product?.name ?? line.productId}
+          </AppText>
+          {product && <FactDetail text={product.unit} />}
+        </View>
+        <AppText variant="heading">{`${line.qty} ×`}</AppText>
       </View>
-      <AppText variant="heading">{`${line.qty} ×`}</AppText>
     </View>
   );
 }
@@ -97,5 +99,13 @@ export function OrderCard({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   image: { width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: radius.tile },
-  texts: { flex: 1 },
+  // The quantity moves below the name where one line is too narrow.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  texts: { flexGrow: 1, maxWidth: '100%' },
 });
