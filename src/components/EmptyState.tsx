@@ -23,8 +23,9 @@ export function EmptyState({
   action,
   size = 'regular',
 }: EmptyStateProps): ReactElement {
-  const { height } = useWindowDimensions();
-  const isCompact = size === 'compact' || height < SHORT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact =
+    size === 'compact' || height / fontScale < SHORT_WINDOW_HEIGHT;
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
       <Illustration name={illustration} size={isCompact ? 112 : 160} />

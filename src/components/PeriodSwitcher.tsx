@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../themes/tokens';
+import { regionFontScales } from '../themes/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -37,12 +38,22 @@ export function PeriodSwitcher({
         disabled={!hasPrevious}
         onPress={onPrevious}
       />
-      <View aria-live="polite" style={styles.texts}>
-        <AppText role="heading" weight="bold" align="center">
+      <View testID="screen-title" aria-live="polite" style={styles.texts}>
+        <AppText
+          role="heading"
+          weight="bold"
+          align="center"
+          maxFontSizeMultiplier={regionFontScales.screenHeader}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" color="textMuted" align="center">
+          <AppText
+            variant="secondary"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={regionFontScales.screenHeader}
+          >
             {subtitle}
           </AppText>
         ) : null}
