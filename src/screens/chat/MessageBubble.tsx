@@ -23,7 +23,7 @@ import type { ColorName } from '../../themes/colors';
 import { radius, spacing } from '../../themes/tokens';
 import { MessageStatus } from './MessageStatus';
 
-const PHOTO_WIDTH = 220;
+const MAX_PHOTO_BUBBLE_WIDTH = 300;
 
 interface MessageBubbleProps {
   message: Message;
@@ -148,7 +148,7 @@ const styles = StyleSheet.create({
   bubble: { maxWidth: '82%', padding: spacing.xs, borderRadius: radius.card },
   ownBubble: { borderBottomRightRadius: spacing.xs },
   otherBubble: { borderBottomLeftRadius: spacing.xs },
-  photoBubble: { width: PHOTO_WIDTH + spacing.sm },
+  photoBubble: { width: MAX_PHOTO_BUBBLE_WIDTH },
   senderName: { paddingHorizontal: 10, paddingTop: 6 },
   abovePhoto: { paddingBottom: 6 },
   photo: {
