@@ -83,7 +83,7 @@ describe('sending', () => {
     );
     await openTab(officeApp, 'Office');
     fireEvent.press(await officeApp.findByRole('radio', { name: /^Orders/ }));
-    await pressButton(officeApp, /^Approve/);
+    await pressButton(officeApp, 'Approve');
 
     expect(await app.findByText('Approved')).toBeOnTheScreen();
   });
