@@ -76,6 +76,8 @@ module.exports = {
     ],
   },
   overrides: [
+    // A declaration file adds nothing to the bundle.
+    { files: ['*.d.ts'], rules: { 'no-restricted-imports': 'off' } },
     {
       files: ['*.ts', '*.mts', '*.tsx'],
       excludedFiles: TEST_FILES,
