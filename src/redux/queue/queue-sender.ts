@@ -3,13 +3,16 @@ import { MediaError } from '../../services/media/media-store';
 import type { Services } from '../../services/services';
 import type { Unsubscribe } from '../../services/unsubscribe';
 import { selectActiveAccount } from '../session/session-selectors';
-import { expireSession } from '../session/verify-session';
 import type { ReduxStore, RootState } from '../types';
 import { watchState } from '../watch-state';
 import { sendPhoto } from './photo-sender';
 import type { QueueItem } from './queue-format';
 import { MAX_BATCH_SIZE, sendRecords } from './record-sender';
-import { isSessionCurrent, type SendContext } from './send-context';
+import {
+  expireIfSignedOut,
+  isSessionCurrent,
+  type SendContext,
+} from './send-context';
 import { createSendLoop, type SendLoop } from './send-loop';
 
 export interface QueueSender {
@@ -48,9 +51,7 @@ export function createQueueSender(
         return false;
       }
       const context = { store, services, account, flushState };
-      if ((await services.backend.getSignedInUserId()) !== account.userId) {
-        store.dispatch(expireSession(account));
-      }
+      await expireIfSignedOut(context);
       const [firstItem, ...otherItems] = listWaitingItems();
       if (firstItem && isSessionCurrent(context)) {
         await send(context, [firstItem, ...otherItems]);

@@ -6,7 +6,11 @@ import { verifySession } from '../session/verify-session';
 import type { QueuedRecord } from './queue-format';
 import { selectQueuedRecord } from './queue-selectors';
 import { putQueueItems, removeQueueItems } from './queue-thunks';
-import { isSessionCurrent, type SendContext } from './send-context';
+import {
+  expireIfSignedOut,
+  isSessionCurrent,
+  type SendContext,
+} from './send-context';
 
 export const MAX_BATCH_SIZE = 20;
 
@@ -83,8 +87,12 @@ async function failAfterLastAttempt(
   item: QueuedRecord,
   failure: QueuedRecord['failure'],
 ): Promise<void> {
-  const isDelivered = await sendBatch(context, [item]);
-  if (!isDelivered && isStillQueued(context, item)) {
+  if (await sendBatch(context, [item])) {
+    return;
+  }
+  // A sign-in that finished during the send makes the refusal another user's.
+  await expireIfSignedOut(context);
+  if (isStillQueued(context, item)) {
     context.services.logger.logError(
       `The server refused ${item.recordKey} of user ${context.account.userId} with cause ${failure}`,
     );

@@ -198,7 +198,7 @@ async function runSteps(
     assert.deepEqual(
       stored.map(({ id }) => id).sort(),
       [...model.keys()].sort(),
-      'The stored ids differ from the model',
+      `The stored ids differ from the model; the queue holds ${JSON.stringify(queue.records)}`,
     );
     for (const expectation of model.values()) {
       const document = stored.find(({ id }) => id === expectation.id);

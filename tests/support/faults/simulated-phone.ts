@@ -59,6 +59,7 @@ export class SimulatedPhone {
   private stopProcess = () => {};
   private signalKill = () => {};
   private killed = Promise.resolve();
+  private lastSignIn: Promise<unknown> = Promise.resolve();
 
   kill() {
     if (!this.isKilled) {
@@ -83,6 +84,8 @@ export class SimulatedPhone {
   }
 
   private async startProcess() {
+    // A real kill ends a sign-in in flight. Here it would switch the shared client's user later.
+    await Promise.allSettled([this.lastSignIn]);
     const appProcess = new AppProcess();
     const push = new FakePush({
       functionsUrl: getFunctionsUrl(EMULATORS),
@@ -105,9 +108,21 @@ export class SimulatedPhone {
     };
     this.killed = new Promise(resolve => (this.signalKill = resolve));
     this.isKilled = false;
+    const backend = appProcess.bindService(
+      this.network.wrapBackend({
+        ...this.backend,
+        signIn: credentials =>
+          (this.lastSignIn = this.backend.signIn(credentials)),
+      }),
+    );
     const store = getAppStore({
       ...deviceServices,
-      backend: appProcess.bindService(this.network.wrapBackend(this.backend)),
+      backend: {
+        ...backend,
+        // A killed service returns a promise, but the caller expects a function.
+        subscribe: (query, observer) =>
+          isCurrentProcess ? backend.subscribe(query, observer) : () => {},
+      },
       storage: {
         ...deviceServices.storage,
         setItem: (key, value) => {
