@@ -28,7 +28,7 @@ export function startApp(store: AppStore, services: Services): Unsubscribe {
   const stopFunctions = [
     store.sender.start(),
     store.subscriptions.start(),
-    startSubscriptionRetry(store, store.subscriptions),
+    startSubscriptionRetry(store, () => reconnect(store, services)),
     startAutoLock(store, services),
     startPreferenceSync(store, services),
     startLiveTimer(store, services),

@@ -13,25 +13,25 @@ function startWithFailedSubscription() {
       subscriptions: subscriptionSlice.reducer,
     },
   });
-  const retryFailed = jest.fn();
-  startSubscriptionRetry(store as any, { retryFailed });
+  const reconnect = jest.fn();
+  startSubscriptionRetry(store as any, reconnect);
   store.dispatch(subscriptionFailed({ key: 'query', failure: 'unreachable' }));
-  return { store, retryFailed };
+  return { store, reconnect };
 }
 
-test('a listener without an answer is restarted', () => {
-  const { retryFailed } = startWithFailedSubscription();
+test('a listener without an answer leads to a reconnect', () => {
+  const { reconnect } = startWithFailedSubscription();
 
   jest.advanceTimersByTime(10_000);
 
-  expect(retryFailed).toHaveBeenCalledTimes(1);
+  expect(reconnect).toHaveBeenCalledTimes(1);
 });
 
-test('no listener is restarted while the phone is offline', () => {
-  const { store, retryFailed } = startWithFailedSubscription();
+test('there is no reconnect while the phone is offline', () => {
+  const { store, reconnect } = startWithFailedSubscription();
 
   store.dispatch(connectivityChanged(false));
   jest.advanceTimersByTime(3_600_000);
 
-  expect(retryFailed).not.toHaveBeenCalled();
+  expect(reconnect).not.toHaveBeenCalled();
 });
