@@ -11,12 +11,15 @@ import { FakePush } from '../../../dev/FakePush';
 import { createHeadlessDevice } from '../../../dev/fakes/headless-device';
 import { selectQueryStatus } from '../../../src/redux/cache/cache-selectors';
 import { getRecentEntriesQuery } from '../../../src/redux/cache/employee-queries';
+import { startSubscriptionRetry } from '../../../src/redux/cache/subscription-retry';
 import { openApp, setPin } from '../../../src/redux/session/pin-thunks';
 import { signIn } from '../../../src/redux/session/session-thunks';
 import { settingsChanged } from '../../../src/redux/settings/settings-slice';
+import { reconnect } from '../../../src/redux/start-app';
 import { type AppStore, getAppStore } from '../../../src/redux/store';
 import { createFirebaseBackend } from '../../../src/services/backend/firebase-backend';
 import type { Logger } from '../../../src/services/logger/logger';
+import type { Services } from '../../../src/services/services';
 import { AppProcess } from '../app-process';
 import type { Account } from '../factories';
 import { waitUntil } from '../wait-until';
@@ -57,6 +60,7 @@ export class SimulatedPhone {
   /** The process dies instead of making the write that this counts down to. */
   remainingWriteCount = Infinity;
   private stopProcess = () => {};
+  private releaseQuery = () => {};
   private signalKill = () => {};
   private killed = Promise.resolve();
   private lastSignIn: Promise<unknown> = Promise.resolve();
@@ -115,7 +119,7 @@ export class SimulatedPhone {
           (this.lastSignIn = this.backend.signIn(credentials)),
       }),
     );
-    const store = getAppStore({
+    const services: Services = {
       ...deviceServices,
       backend: {
         ...backend,
@@ -134,18 +138,25 @@ export class SimulatedPhone {
           deviceServices.storage.removeItem(key);
         },
       },
-    });
+    };
+    const store = getAppStore(services);
     this.store = store;
     await store.ready;
     store.dispatch(settingsChanged({ hasSeenLocationNotice: true }));
     if (isCurrentProcess) {
-      stopFunctions.push(store.sender.start(), store.subscriptions.start());
+      stopFunctions.push(
+        store.sender.start(),
+        store.subscriptions.start(),
+        startSubscriptionRetry(store, () => reconnect(store, services)),
+      );
     }
   }
 
   private async signInAndLoad(account: Account) {
     const { store } = this;
     const { session } = store.getState();
+    this.releaseQuery();
+    this.releaseQuery = () => {};
     if (
       session.account?.userId !== account.id ||
       !session.lock ||
@@ -164,7 +175,7 @@ export class SimulatedPhone {
       store !== this.store ||
       this.isKilled ||
       selectQueryStatus(store.getState(), query) === 'loaded';
-    store.subscriptions.retain(query);
+    this.releaseQuery = store.subscriptions.retain(query);
     if (!isLoaded()) {
       this.network.setState('online');
       await waitUntil(isLoaded);
