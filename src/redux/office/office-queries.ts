@@ -16,6 +16,19 @@ export function getActiveUsersQuery(companyId: string): ListQueryOf<'users'> {
   };
 }
 
+export function getDeactivatedUsersQuery(
+  companyId: string,
+): ListQueryOf<'users'> {
+  return {
+    collection: 'users',
+    where: [
+      ['companyId', '==', companyId],
+      ['isActive', '==', false],
+    ],
+    limit: MAX_USER_COUNT,
+  };
+}
+
 /** The requested and approved absences of all users that overlap the range. */
 export function getCompanyAbsencesQuery(
   companyId: string,

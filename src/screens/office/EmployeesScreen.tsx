@@ -16,6 +16,7 @@ export function EmployeesScreen({
     >
       <UserSearchList
         includesOfficeUsers
+        searchesDeactivatedUsers
         onSelect={userId => navigation.navigate('Employee', { userId })}
       />
     </Screen>

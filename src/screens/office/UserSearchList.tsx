@@ -14,35 +14,49 @@ import { sortByText } from '../../domain/sort-by-text';
 import { useAccount } from '../../hooks/useAccount';
 import { useQuery } from '../../hooks/useQuery';
 import { useRefresh } from '../../hooks/useRefresh';
-import { getActiveUsersQuery } from '../../redux/office/office-queries';
+import {
+  getActiveUsersQuery,
+  getDeactivatedUsersQuery,
+} from '../../redux/office/office-queries';
 import { SCREEN_MARGIN } from '../../themes/tokens';
 
 interface UserSearchListProps {
   includesOfficeUsers: boolean;
+  /** A search also finds deactivated users, whose last times the office may have to record. */
+  searchesDeactivatedUsers?: boolean;
   onSelect(userId: string): void;
 }
 
 /** The company's active users, for a `Screen` that is neither `scrollable` nor `padded`. */
 export function UserSearchList({
   includesOfficeUsers,
+  searchesDeactivatedUsers = false,
   onSelect,
 }: UserSearchListProps): ReactNode {
   const { t } = useTranslation();
   const { onRefresh } = useRefresh();
-  const { documents: users, status } = useQuery(
-    getActiveUsersQuery(useAccount().companyId),
-  );
+  const { companyId } = useAccount();
   const [searchText, setSearchText] = useState('');
+  const { documents: activeUsers, status } = useQuery(
+    getActiveUsersQuery(companyId),
+  );
+  const { documents: deactivatedUsers } = useQuery(
+    searchesDeactivatedUsers && searchText !== ''
+      ? getDeactivatedUsersQuery(companyId)
+      : null,
+  );
   const searchUsers = useMemo(
     () =>
       createSearch(
         sortByText(
-          users.filter(({ role }) => includesOfficeUsers || role !== 'office'),
+          [...activeUsers, ...deactivatedUsers].filter(
+            ({ role }) => includesOfficeUsers || role !== 'office',
+          ),
           user => user.displayName,
         ),
         user => `${user.displayName} ${user.personnelNumber ?? ''}`,
       ),
-    [includesOfficeUsers, users],
+    [activeUsers, deactivatedUsers, includesOfficeUsers],
   );
   // The cache may hold only some of the users, which would read as the full list.
   const matches = status === 'loaded' ? searchUsers(searchText) : [];
@@ -58,6 +72,7 @@ export function UserSearchList({
             ? { label: t('common.tabs.office'), tone: 'info' }
             : undefined
         }
+        value={user.isActive ? undefined : t('office.employee.inactive')}
         onPress={() => onSelect(user.id)}
       />
     );
