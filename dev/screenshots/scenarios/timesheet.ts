@@ -22,6 +22,8 @@ async function pickValue(
   await app.pressButton(label);
   await app.page.getByTestId('date-time-picker').fill(value);
   await app.pressButton(app.t('common.done'));
+  // The sheet closes with an animation.
+  await app.page.getByTestId('date-time-picker').waitFor({ state: 'detached' });
 }
 
 async function captureMonth({
